@@ -1,0 +1,1 @@
+export { stopSleep } from './stopSleep.js';

@@ -1,0 +1,2 @@
+export { createFamily } from './createFamily.js';
+export { joinFamily } from './joinFamily.js';
