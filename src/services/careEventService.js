@@ -1,0 +1,28 @@
+import { useSessionStore } from '../stores/sessionStore';
+import { createCareEventFields } from '../utils/careEvents';
+import { getUtcOffsetMinutes } from '../utils/dates';
+import { getSyncEngine } from './session/familySession';
+
+/** Logs a care event for the signed-in parent. `values` needs `childId` and `type`. */
+export function createCareEvent(values) {
+  const loggerId = useSessionStore.getState().uid;
+  const fields = createCareEventFields({ loggerId, startAt: Date.now(), ...values });
+  return getSyncEngine().createRecord('careEvents', fields);
+}
+
+/** The stored UTC offset changes only with the time, so an edit abroad keeps the night bonus. */
+export function updateCareEvent(event, values) {
+  const { startAt = event.startAt } = values;
+  const utcOffsetMinutes =
+    startAt === event.startAt ? event.utcOffsetMinutes : getUtcOffsetMinutes(startAt);
+  getSyncEngine().updateRecord('careEvents', event, { ...values, utcOffsetMinutes });
+}
+
+export function deleteCareEvent(event) {
+  getSyncEngine().deleteRecord('careEvents', event);
+}
+
+/** Ends either parent's sleep record. `stop` is `{ endAt, settleMin, difficulty }`. */
+export function stopSleep(sleep, stop) {
+  getSyncEngine().stopSleep(sleep, stop);
+}

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+import { fileSharing } from './fileSharing';
+import { fileStorage } from './fileStorage';
+import NativeDatePicker from './NativeDatePicker';
+import { networkMonitor } from './networkMonitor';
+import { createPushService } from './pushService';
+
+/** Returns a phone's adapters, apart from sign-in, which needs a development or release build. */
+export function createDeviceServices() {
+  return {
+    authPersistence: getReactNativePersistence(AsyncStorage),
+    storage: AsyncStorage,
+    network: networkMonitor,
+    push: createPushService(),
+    files: fileStorage,
+    sharing: fileSharing,
+    DatePicker: NativeDatePicker,
+  };
+}

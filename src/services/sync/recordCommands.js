@@ -1,0 +1,53 @@
+import { getNextUpdatedAt } from '../../../functions/src/domain/versions';
+import { getDocumentPartitionKey } from '../../utils/partitions';
+import { getChangedFields, pickFields } from './operations';
+
+/** The write methods of the sync engine. Each takes effect in the store before it returns. */
+export function createRecordCommands({ familyId, createId, getNow, findRecord, enqueue }) {
+  function enqueueOperation(kind, collection, record, details) {
+    const versions = [record, { ...record, ...details.fields }];
+    const partitionKeys = versions.map((version) => getDocumentPartitionKey(collection, version));
+    enqueue({
+      id: createId(),
+      kind,
+      collection,
+      documentId: record.id,
+      updatedAt: getNextUpdatedAt(getNow(), findRecord(collection, record.id) ?? record),
+      partitionKeys: [...new Set(partitionKeys)],
+      ...details,
+    });
+  }
+
+  return {
+    /**
+     * Returns the new record. `attachment` is `{ field, path }`: the upload reads that file as
+     * base64 into `field` and then removes the file.
+     */
+    createRecord(collection, values, { id = createId(), attachment } = {}) {
+      const fields = { ...values, familyId, deleted: false };
+      const record = { id, ...fields };
+      enqueueOperation('create', collection, record, { fields, attachment });
+      return record;
+    },
+
+    /** `record` is the version that the user saw. Only the values that differ from it are sent. */
+    updateRecord(collection, record, values) {
+      const fields = getChangedFields(record, values);
+      const names = Object.keys(fields);
+      if (names.length > 0) {
+        const previousFields = pickFields(record, names);
+        enqueueOperation('edit', collection, record, { fields, previousFields });
+      }
+    },
+
+    deleteRecord(collection, record) {
+      enqueueOperation('delete', collection, record, {});
+    },
+
+    stopSleep(sleep, { endAt, settleMin = null, difficulty = null }) {
+      enqueueOperation('stopSleep', 'careEvents', sleep, {
+        fields: { endAt, settleMin, difficulty },
+      });
+    },
+  };
+}

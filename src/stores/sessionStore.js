@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+
+export const useSessionStore = create(() => ({
+  /** 'starting', 'signedOut', 'findingFamily', 'noFamily' or 'inFamily'. */
+  status: 'starting',
+  uid: null,
+  familyId: null,
+  isNetworkConnected: true,
+  /** True from a request to create a family until its first screens have opened. */
+  isCreatingFamily: false,
+}));
