@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_LENGTHS } from '../../../functions/src/domain/limits';
+import { CARE_TYPES } from '../../constants/careTypes';
+import { useFoodCautions } from '../../hooks/useFoodCautions';
+import CheckboxRow from '../common/CheckboxRow';
+import DateTimeField from '../forms/DateTimeField';
+import FormSheet from '../forms/FormSheet';
+import ListField, { createListValue, getListItems } from '../forms/ListField';
+import TextField from '../forms/TextField';
+import CareTypeFields from './CareTypeFields';
+import CautionBanner from './CautionBanner';
+
+const EDITABLE_FIELDS = [
+  'startAt',
+  'endAt',
+  'amountMl',
+  'side',
+  'diaper',
+  'settleMin',
+  'difficulty',
+  'note',
+];
+
+function toFormValues(event) {
+  const values = Object.fromEntries(EDITABLE_FIELDS.map((name) => [name, event[name]]));
+  return { ...values, foods: createListValue(event.foods) };
+}
+
+function toEventValues(event, values) {
+  // Only a sleep has an end field. Any other event keeps its duration when its time changes.
+  const hasFixedDuration = event.type !== 'sleep' && event.endAt !== null;
+  const endAt = hasFixedDuration ? event.endAt + values.startAt - event.startAt : values.endAt;
+  return { ...values, endAt, foods: getListItems(values.foods) };
+}
+
+const getCautionKey = ({ food, allergenGroup, isChildAllergen }) =>
+  [food, allergenGroup, isChildAllergen].join('/');
+
+/** The form for the values of `event`. `onSubmit` gets the edited fields. */
+export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: toFormValues(event) });
+  const { control } = form;
+  const [foodList, startAt] = useWatch({ control, name: ['foods', 'startAt'] });
+  const foods = getListItems(foodList);
+  const { cautions, childName } = useFoodCautions({ childId: event.childId, foods, startAt });
+  const [acknowledgedKeys, setAcknowledgedKeys] = useState([]);
+  const isAcknowledged = cautions.every((item) => acknowledgedKeys.includes(getCautionKey(item)));
+  const { icon, tone } = CARE_TYPES[event.type];
+
+  return (
+    <FormSheet
+      form={form}
+      icon={icon}
+      tone={tone}
+      title={t(`care.types.${event.type}`)}
+      isSubmitDisabled={!isAcknowledged}
+      onSubmit={(values) => onSubmit(toEventValues(event, values))}
+      {...sheetProps}
+    >
+      <DateTimeField
+        control={control}
+        name="startAt"
+        label={t(event.type === 'sleep' ? 'care.fields.sleepStartAt' : 'care.fields.startAt')}
+      />
+      <CareTypeFields control={control} type={event.type} />
+      {event.type === 'food' && (
+        <ListField
+          control={control}
+          name="foods"
+          label={t('care.fields.foods')}
+          placeholder={t('care.foodPlaceholder')}
+          isFlagged={(food) => cautions.some((caution) => caution.food === food)}
+        />
+      )}
+      {cautions.length > 0 && (
+        <CautionBanner cautions={cautions} childName={childName}>
+          <CheckboxRow
+            tone="danger"
+            label={t('cautions.acknowledge')}
+            isChecked={isAcknowledged}
+            onChange={(isChecked) =>
+              setAcknowledgedKeys(isChecked ? cautions.map(getCautionKey) : [])
+            }
+          />
+        </CautionBanner>
+      )}
+      <TextField
+        control={control}
+        name="note"
+        label={t('care.fields.note')}
+        placeholder={t('care.notePlaceholder')}
+        maxLength={MAX_LENGTHS.note}
+        multiline
+      />
+    </FormSheet>
+  );
+}

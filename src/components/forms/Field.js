@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import AppText from '../common/AppText';
+
+/** A form control with its label above, and its hint or error below. */
+export default function Field({ label, hint, error, style, children }) {
+  return (
+    <View style={[styles.field, style]}>
+      <AppText size="small" weight="semibold" color="textMuted">
+        {label}
+      </AppText>
+      {children}
+      {Boolean(error) && (
+        <AppText role="alert" aria-live="polite" size="small" weight="medium" color="danger">
+          {error}
+        </AppText>
+      )}
+      {!error && Boolean(hint) && (
+        <AppText size="small" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});

@@ -1,0 +1,8 @@
+import { getCareGrid } from '../utils/careGrid';
+import { getAge } from '../utils/dates';
+import { useToday } from './useClock';
+
+export function useCareGrid({ birthDate, solidsStarted }) {
+  const today = useToday();
+  return getCareGrid({ ageMonths: getAge(birthDate, today).months, solidsStarted });
+}
