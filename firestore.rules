@@ -41,9 +41,11 @@ service cloud.firestore {
       return value is string && value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
 
-    // Rules cannot iterate, so the joined length bounds the items: 50 of 60 characters.
+    // Rules cannot iterate. The joined length bounds the items (50 of 60 characters), and only a
+    // list of strings is unchanged by joining and splitting it.
     function isTextList(value) {
-      return value is list && value.size() <= 50 && value.join('').size() <= 3000;
+      return value is list && value.size() <= 50 && value.join('').size() <= 3000
+        && (value.size() == 0 || value.join('\u001f').split('\u001f') == value);
     }
 
     function isNextVersion() {
@@ -121,7 +123,10 @@ service cloud.firestore {
       }
 
       function hasValidFormerMonths(data) {
-        return isTextList(data.get('formerMonths', []));
+        return !('formerMonths' in data)
+          || (data.formerMonths is list
+              && data.formerMonths.size() <= 1200
+              && data.formerMonths.join(',').matches('[0-9]{4}-[0-9]{2}(,[0-9]{4}-[0-9]{2})*'));
       }
 
       // Collections without a match block below are written by the server only.
