@@ -1,3 +1,4 @@
+import allergenFamilies from '../data/allergenFamilies.json';
 import cautionFoods from '../data/cautionFoods.json';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
@@ -68,28 +69,44 @@ function hasMatch(text, terms, exclusions) {
   return findAllSpans(terms).some((span) => !isExcluded(span));
 }
 
-const isAllergenCategory = (category) => category.startsWith('allergen');
+/** A term typed in the plural, such as "strawberries", also matches the singular. */
+function listSingularForms(term) {
+  return [term, term.replace(/ies$/, 'y'), term.replace(/es$/, ''), term.replace(/s$/, '')];
+}
 
-/** Returns the groups that an allergen names: a group id, or free text with one of its aliases. */
-function resolveAllergenGroups(allergen) {
-  if (CAUTION_GROUPS.has(allergen)) {
-    return [allergen];
+/** Returns the `groups` and other `terms` that one normalized allergen name stands for. */
+function resolveAllergenName(name) {
+  const forms = listSingularForms(name).filter(Boolean);
+  const family = allergenFamilies.find(({ names }) =>
+    normalizeTerms(names).some((familyName) => forms.includes(familyName)),
+  );
+  if (family) {
+    return { groups: family.groups, terms: [...forms, ...normalizeTerms(family.otherFoods)] };
   }
-  const text = normalizeFoodText(allergen);
-  return getMatchers()
-    .filter(({ category }) => isAllergenCategory(category))
-    .filter(({ aliases, exclusions }) => hasMatch(text, aliases, exclusions))
+  const groups = getMatchers()
+    .filter(({ category }) => category !== 'choking')
+    .filter(({ aliases, exclusions }) => hasMatch(name, aliases, exclusions))
     .map((matcher) => matcher.allergenGroup);
+  return { groups, terms: groups.length > 0 ? [] : forms };
 }
 
-/** An allergen typed in the plural, such as "strawberries", also matches the singular. */
-function listFreeTextTerms(allergen) {
-  const term = normalizeFoodText(allergen);
-  const singulars = [term.replace(/ies$/, 'y'), term.replace(/es$/, ''), term.replace(/s$/, '')];
-  return [term, ...singulars].filter(Boolean);
+/** Resolves a group id, or free text that names one or more foods. */
+function resolveAllergen(allergen) {
+  if (CAUTION_GROUPS.has(allergen)) {
+    return { allergen, groups: [allergen], terms: [] };
+  }
+  const resolved = normalizeFoodText(allergen)
+    .replace(/\b(allergy|allergic to)\b|あれるぎー/g, '')
+    .split(/\b(?:and|or)\b|[,、・/&+()]/)
+    .map((name) => resolveAllergenName(name.trim()));
+  return {
+    allergen,
+    groups: resolved.flatMap(({ groups }) => groups),
+    terms: resolved.flatMap(({ terms }) => terms),
+  };
 }
 
-function findCautionsOfFood(food, { childGroups, freeTextAllergens, ageMonths }) {
+function findCautionsOfFood(food, { childGroups, childAllergens, ageMonths }) {
   const text = normalizeFoodText(food);
   const groupCautions = getMatchers()
     .filter(({ aliases, dishes, exclusions }) =>
@@ -104,22 +121,20 @@ function findCautionsOfFood(food, { childGroups, freeTextAllergens, ageMonths })
       allergenGroup,
       isChildAllergen: childGroups.has(allergenGroup),
     }));
-  const freeTextCautions = freeTextAllergens
-    .filter((allergen) => hasMatch(text, listFreeTextTerms(allergen), []))
-    .map((allergen) => ({ food, allergenGroup: allergen, isChildAllergen: true }));
+  const freeTextCautions = childAllergens
+    .filter(({ terms }) => hasMatch(text, terms, []))
+    .map(({ allergen }) => ({ food, allergenGroup: allergen, isChildAllergen: true }));
   return [...groupCautions, ...freeTextCautions];
 }
 
 /**
  * Returns `[{ food, allergenGroup, isChildAllergen }]`, with the child's own allergens first.
- * `allergenGroup` is a group id, or the text of an allergen that belongs to no group.
+ * `allergenGroup` is a group id, or the text of the child's allergen for a food outside every group.
  */
 export function findFoodCautions({ foods, allergens, ageMonths }) {
-  const child = {
-    ageMonths,
-    childGroups: new Set(allergens.flatMap(resolveAllergenGroups)),
-    freeTextAllergens: allergens.filter((allergen) => resolveAllergenGroups(allergen).length === 0),
-  };
+  const childAllergens = allergens.map(resolveAllergen);
+  const childGroups = new Set(childAllergens.flatMap(({ groups }) => groups));
+  const child = { ageMonths, childAllergens, childGroups };
   return foods
     .flatMap((food) => findCautionsOfFood(food, child))
     .sort((a, b) => Number(b.isChildAllergen) - Number(a.isChildAllergen));

@@ -3,7 +3,11 @@ const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(,\d{3})+$/;
 
 /** Converts full-width characters, and the punctuation that a Japanese keyboard gives. */
 function normalizeNumberText(text) {
-  return text.normalize('NFKC').replace('。', '.').replace('、', ',').trim();
+  return text
+    .replace(/[０-９．，]/g, (character) => character.normalize('NFKC'))
+    .replace('。', '.')
+    .replace('、', ',')
+    .trim();
 }
 
 /** Parses a non-negative number with a decimal point or comma. Returns null for other text. */

@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION } from '../../constants/sync';
 import { OPERATION_KINDS } from './operations';
+import { createRetryTimer } from './retryTimer';
 
 export const QUEUE_KEY_PREFIX = 'queue/';
 
@@ -19,13 +20,18 @@ export function createOperationQueue({ storage, onChange, onStorageError }) {
   let operations = [];
   let unreadableKeys = [];
   const unsavedOperations = new Set();
+  const retryTimer = createRetryTimer(saveOperations);
 
   async function saveOperations() {
     const batch = [...unsavedOperations];
+    if (batch.length === 0) {
+      return;
+    }
     try {
       await storage.writeEntries(batch.map((item) => [getStorageKey(item), JSON.stringify(item)]));
       batch.forEach((operation) => unsavedOperations.delete(operation));
     } catch (error) {
+      retryTimer.schedule();
       onStorageError(error);
     }
   }
@@ -44,7 +50,7 @@ export function createOperationQueue({ storage, onChange, onStorageError }) {
 
     /**
      * Adds an operation synchronously, and resolves after the attempt to store it. An operation
-     * whose write fails stays in memory and is written again with the next one.
+     * whose write fails stays in memory and is written again later.
      */
     add(fields) {
       const sequence = (operations.at(-1)?.sequence ?? 0) + 1;
@@ -61,6 +67,11 @@ export function createOperationQueue({ storage, onChange, onStorageError }) {
       await storage.removeKeys(removedOperations.map(getStorageKey));
       operations = operations.filter((operation) => !removedOperations.includes(operation));
       onChange();
+    },
+
+    close() {
+      unsavedOperations.clear();
+      retryTimer.reset();
     },
 
     async removeUnreadable() {

@@ -157,6 +157,7 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
       isOpen = false;
       uploader.pause();
       downloader.disconnect();
+      queue.close();
       storage.close();
     },
   };

@@ -1,0 +1,17 @@
+import NetInfo from '@react-native-community/netinfo';
+import { networkMonitor } from '../networkMonitor';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+test.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])('isConnected %p is reported as %p', (isConnected, expected) => {
+  const onChange = jest.fn();
+  networkMonitor.subscribe(onChange);
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
