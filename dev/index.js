@@ -19,7 +19,7 @@ const services = {
 };
 
 if (Platform.OS === 'web') {
-  require('./browser/inspection').exposeForInspection(services, firebase);
+  require('./browser/inspection').exposeForInspection(services);
 }
 
 registerRootComponent(() => (

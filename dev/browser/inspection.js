@@ -1,13 +1,29 @@
+import { inMemoryPersistence } from 'firebase/auth';
 import * as firestoreSdk from 'firebase/firestore';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { createFirebaseBackend } from '../../src/services/firebase/firebaseBackend';
 import { useFamilyDataStore } from '../../src/stores/familyDataStore';
+import { connectToEmulators } from '../emulatorClient';
+import { createTestCredential } from '../signIn/testAccounts';
+
+/** Returns a signed-in Firestore handle without the sync engine, as a benchmark's baseline. */
+async function connectBareClient(accountId) {
+  const basePort = Number(window.location.port);
+  const firebase = connectToEmulators({
+    basePort,
+    persistence: inMemoryPersistence,
+    appName: 'bare',
+  });
+  await createFirebaseBackend(firebase).signIn(createTestCredential(accountId));
+  return firebase.firestore;
+}
 
 /** Puts `window.futaba` in reach of the console, end-to-end tests, screenshots and benchmarks. */
-export function exposeForInspection(services, firebase) {
+export function exposeForInspection(services) {
   window.futaba = {
     services,
-    firebase,
     firestoreSdk,
+    connectBareClient,
     navigation: navigationRef,
     familyDataStore: useFamilyDataStore,
   };

@@ -10,3 +10,6 @@ export const RECENT_HISTORY_MS = 35 * DAY_MS;
 export const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 
 export const BACKFILL_PAGE_SIZE = 250;
+
+/** Firestore bills a listener that resumes after this long as its original, older query. */
+export const MAX_LISTENER_AGE_MS = 30 * MINUTE_MS;

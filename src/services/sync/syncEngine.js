@@ -1,4 +1,4 @@
-import { RECENT_HISTORY_MS } from '../../constants/sync';
+import { MAX_LISTENER_AGE_MS, RECENT_HISTORY_MS } from '../../constants/sync';
 import { DAY_MS } from '../../constants/time';
 import { getPartitionKey, getTimeField, listPartitionKeys } from '../../utils/partitions';
 import { createDocumentCache } from './documentCache';
@@ -28,6 +28,7 @@ function listStartupPartitionKeys(now) {
 export function createSyncEngine({ familyId, remote, storage, files, store, createId, getNow }) {
   let isOpen = false;
   let isNetworkConnected = null;
+  let connectedAt = null;
 
   const isRefused = (operation) => uploader.isRefused(operation);
   const queue = createOperationQueue({ storage, onChange: handleChange, onStorageError });
@@ -93,13 +94,18 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
     uploader.uploadNext();
   }
 
+  function connect() {
+    connectedAt = getNow();
+    downloader.connect();
+    uploader.resume();
+  }
+
   /** Resets the SDK's connection, because its own backoff delays recovery by up to a minute. */
   async function reconnect() {
     downloader.disconnect();
     await remote.resetConnection();
-    if (isOpen) {
-      downloader.connect();
-      uploader.resume();
+    if (isOpen && isNetworkConnected) {
+      connect();
     }
   }
 
@@ -129,16 +135,17 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
         downloader.disconnect();
         store.setState({ connection: 'offline' });
       } else if (wasConnected === null) {
-        downloader.connect();
-        uploader.resume();
+        connect();
       } else if (!wasConnected) {
         reconnect();
       }
     },
 
-    /** Reconnects at once if the network is up and the server has not been reached. */
+    /** Reconnects at once if the server is unreachable or the listeners are old. */
     reconnectIfOffline() {
-      if (isNetworkConnected && store.getState().connection === 'offline') {
+      const isStale =
+        store.getState().connection === 'offline' || getNow() - connectedAt > MAX_LISTENER_AGE_MS;
+      if (isNetworkConnected && isStale) {
         reconnect();
       }
     },

@@ -147,3 +147,16 @@ test('a failed first download is retried', async () => {
   await advanceTime(SECOND_MS);
   expect(phone.getState().isReady).toBe(true);
 });
+
+test.each([
+  [MINUTE_MS, 0],
+  [31 * MINUTE_MS, 1],
+])('returning to the app after %i ms resubscribes %i times', async (durationMs, expected) => {
+  const server = startServer();
+  const phone = await startEngine(server);
+  const subscribeToFamily = jest.spyOn(server.remote, 'subscribeToFamily');
+  await advanceTime(durationMs);
+  phone.engine.reconnectIfOffline();
+  await advanceTime();
+  expect(subscribeToFamily).toHaveBeenCalledTimes(expected);
+});
