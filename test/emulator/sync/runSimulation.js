@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createRandom } from '../../../dev/seed/random';
+import { SECOND_MS } from '../../../src/constants/time';
+import { seedTestFamily } from '../../support/seedTestFamily';
+import { waitUntil } from '../../support/waitUntil';
+import { startPhone } from './simulatedPhone';
+import { FAULTS, USER_ACTIONS } from './simulationSteps';
+
+const FAULT_PROBABILITY = 0.12;
+const RECOVERY_PROBABILITY = 0.12;
+const STEP_INTERVAL_MS = 40;
+
+/** The faults end and the queues drain this often, which bounds the emulator's trigger backlog. */
+const ROUND_OPERATION_COUNT = 100;
+
+export const CONVERGENCE_TIMEOUT_MS = 180 * SECOND_MS;
+
+async function recoverAll(phones) {
+  await Promise.all(phones.map((phone) => phone.recover()));
+  await waitUntil(() => {
+    const unsynced = phones.filter((phone) => !phone.client.isSynced());
+    expect(unsynced.map((phone) => [phone.name, phone.client.getState().operations])).toEqual([]);
+  }, CONVERGENCE_TIMEOUT_MS);
+}
+
+/** Runs a user action, and returns the operations that it queued. */
+function runAction(action, context) {
+  const getOperations = () => context.phone.client.getState().operations;
+  const previousCount = getOperations().length;
+  action(context);
+  return getOperations().slice(previousCount);
+}
+
+/**
+ * Drives three phones, two of them Mio's, through random actions and faults until they have queued
+ * `operationCount` operations. `onRoundEnd(simulation)` runs each time all queues have drained.
+ */
+export async function runSimulation({ seed, operationCount, onRoundEnd }) {
+  const random = createRandom(seed);
+  const family = await seedTestFamily();
+  const savedOperationIds = new Set();
+  const onOperationSaved = ({ id }) => savedOperationIds.add(id);
+  const phones = await Promise.all(
+    [
+      { name: 'mioPhone', uid: family.mioId, clockSkewMs: 0 },
+      { name: 'mioTablet', uid: family.mioId, clockSkewMs: -120 * SECOND_MS },
+      { name: 'kenPhone', uid: family.kenId, clockSkewMs: 90 * SECOND_MS },
+    ].map((options) => startPhone({ ...options, familyId: family.id, onOperationSaved })),
+  );
+  const faultCounts = Object.fromEntries(Object.keys(FAULTS).map((name) => [name, 0]));
+  const simulation = { family, phones, operations: [], savedOperationIds, faultCounts };
+  let stepIndex = 0;
+
+  async function runStep() {
+    const phone = random.pickItem(phones);
+    if (phone.isKilled()) {
+      await phone.restart();
+    }
+    if (random.hasChance(FAULT_PROBABILITY)) {
+      const faultName = random.pickItem(Object.keys(FAULTS));
+      faultCounts[faultName] += 1;
+      FAULTS[faultName](phone, random);
+    } else if (random.hasChance(RECOVERY_PROBABILITY)) {
+      await phone.recover();
+    }
+    stepIndex += 1;
+    const context = { phone, random, stepIndex, parentIds: family.parentIds };
+    simulation.operations.push(...runAction(random.pickItem(USER_ACTIONS), context));
+    await sleep(STEP_INTERVAL_MS);
+  }
+
+  try {
+    await recoverAll(phones);
+    while (simulation.operations.length < operationCount) {
+      const roundEnd = Math.min(
+        operationCount,
+        simulation.operations.length + ROUND_OPERATION_COUNT,
+      );
+      while (simulation.operations.length < roundEnd) {
+        await runStep();
+      }
+      await recoverAll(phones);
+      await onRoundEnd(simulation);
+    }
+  } finally {
+    await Promise.all(phones.map((phone) => phone.close()));
+  }
+  return simulation;
+}
