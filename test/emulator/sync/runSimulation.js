@@ -36,7 +36,9 @@ function runAction(action, context) {
  * `operationCount` operations. `onRoundEnd(simulation)` runs each time all queues have drained.
  */
 export async function runSimulation({ seed, operationCount, onRoundEnd }) {
+  // Actions draw a varying count of numbers, so the faults have a generator of their own.
   const random = createRandom(seed);
+  const actionRandom = createRandom(seed + 1);
   const family = await seedTestFamily();
   const savedOperationIds = new Set();
   const onOperationSaved = ({ id }) => savedOperationIds.add(id);
@@ -64,7 +66,7 @@ export async function runSimulation({ seed, operationCount, onRoundEnd }) {
       await phone.recover();
     }
     stepIndex += 1;
-    const context = { phone, random, stepIndex, parentIds: family.parentIds };
+    const context = { phone, random: actionRandom, stepIndex, parentIds: family.parentIds };
     simulation.operations.push(...runAction(random.pickItem(USER_ACTIONS), context));
     await sleep(STEP_INTERVAL_MS);
   }
