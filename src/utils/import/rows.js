@@ -1,0 +1,71 @@
+import { isTextList } from '../../../functions/src/domain/importRecords';
+import { MAX_LENGTHS } from '../../../functions/src/domain/limits';
+import { createCareEventFields } from '../careEvents';
+import { appendListItems } from '../textLists';
+
+// Both formats are read into rows with a `line`, their original `text` and a `role`:
+// - 'record': `{ collection, fields, at, sourceKey }`
+// - 'sleepStart': `{ at, note, sourceKey }`, which belongs to the sleep that covers it
+// - 'skip': `{ reason }`
+// - 'child': `{ name, date, age }`, from the heading of a day
+// - 'notice': `{ notice, date }`, which the preview mentions
+// - 'progress': no content and no `line`; it lets the caller pause during a long first pass
+
+const createRecordRow = (collection, fields) => ({ role: 'record', collection, fields });
+
+export const createSkipRow = (reason) => ({ role: 'skip', reason });
+
+export const createCareRow = (values) =>
+  createRecordRow('careEvents', createCareEventFields(values));
+
+export const createGrowthRow = (values) =>
+  createRecordRow('growthEntries', { heightCm: null, weightKg: null, headCm: null, ...values });
+
+export const createIllnessRow = (values) =>
+  createRecordRow('illnessEntries', { tempC: null, symptoms: [], ...values });
+
+export const createMemoryRow = (values) =>
+  createRecordRow('memories', { kind: 'achievement', photoUri: null, ...values });
+
+export function joinLines(...texts) {
+  return texts.filter(Boolean).join('\n');
+}
+
+/** Returns `{ foods, note }`. The note keeps `text` when the list cannot hold all of it. */
+export function splitFoods(text) {
+  if (text.length > MAX_LENGTHS.note) {
+    return { foods: [], note: text };
+  }
+  const foods = appendListItems([], text);
+  const countLetters = (value) => value.replace(/[\s,，、;；]/g, '').length;
+  if (!isTextList(foods)) {
+    return { foods: [], note: text };
+  }
+  return { foods, note: countLetters(foods.join('')) === countLetters(text) ? '' : text };
+}
+
+/** Returns `side`, `leftMin` and `rightMin`. A side is undefined if unused and null if untimed. */
+export function getNursingFields(leftMin, rightMin) {
+  const [hasLeft, hasRight] = [leftMin, rightMin].map((minutes) => minutes === null || minutes > 0);
+  const singleSide = (hasLeft && 'l') || (hasRight && 'r') || null;
+  return {
+    side: hasLeft && hasRight ? 'both' : singleSide,
+    leftMin: leftMin || null,
+    rightMin: rightMin || null,
+  };
+}
+
+/**
+ * Returns a function that gives each row its identity: its kind, its printed time and its index
+ * among such rows. Values and the time zone are left out, so that a row keeps its key when it is
+ * edited in the other app, or imported on a phone abroad.
+ */
+export function createSourceKeyGenerator() {
+  const counts = new Map();
+  return function getSourceKey(kind, localTime) {
+    const prefix = `${localTime}/${kind.slice(0, MAX_LENGTHS.title)}`;
+    const index = counts.get(prefix) ?? 0;
+    counts.set(prefix, index + 1);
+    return `${prefix}/${index}`;
+  };
+}
