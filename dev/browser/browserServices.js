@@ -4,6 +4,7 @@ import { createFakePushService } from '../fakePushService';
 import { LOOPBACK_HOST } from '../ports';
 import { createStorageFiles } from '../storageFiles';
 import BrowserDatePicker from './BrowserDatePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserSharing } from './browserSharing';
 import { createBrowserStorage } from './browserStorage';
 
@@ -24,6 +25,7 @@ export function createServices() {
     push: createFakePushService({ permissionStatus }),
     files: createStorageFiles(storage),
     sharing: browserSharing,
+    documentPicker: browserDocumentPicker,
     DatePicker: BrowserDatePicker,
   };
 }

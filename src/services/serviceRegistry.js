@@ -5,7 +5,10 @@ export function registerServices(services) {
   registeredServices = services;
 }
 
-/** Returns `{ backend, storage, network, signInProviders, push, files, sharing, DatePicker }`. */
+/**
+ * Returns `{ backend, storage, network, signInProviders, push, files, sharing, documentPicker,
+ * DatePicker }`.
+ */
 export function getServices() {
   return registeredServices;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
+import { documentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
 import { fileStorage } from './fileStorage';
 import NativeDatePicker from './NativeDatePicker';
@@ -15,6 +16,7 @@ export function createDeviceServices() {
     push: createPushService(),
     files: fileStorage,
     sharing: fileSharing,
+    documentPicker,
     DatePicker: NativeDatePicker,
   };
 }

@@ -1,8 +1,124 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import NoChildState from '../../../components/children/NoChildState';
+import EmptyState from '../../../components/common/EmptyState';
 import Screen from '../../../components/common/Screen';
 import ScreenHeader from '../../../components/common/ScreenHeader';
+import SectionHeader from '../../../components/common/SectionHeader';
+import ImportErrorBanner from '../../../components/transfer/ImportErrorBanner';
+import ImportHistory from '../../../components/transfer/ImportHistory';
+import ImportPicker from '../../../components/transfer/ImportPicker';
+import ImportPreview from '../../../components/transfer/ImportPreview';
+import ImportSummary from '../../../components/transfer/ImportSummary';
+import OfflineBanner from '../../../components/transfer/OfflineBanner';
+import ProgressCard from '../../../components/transfer/ProgressCard';
+import SkippedRow from '../../../components/transfer/SkippedRow';
+import { useSelectedChild } from '../../../hooks/useChildren';
+import { useImportFlow } from '../../../hooks/useImportFlow';
+import { translateCount } from '../../../i18n/importText';
+import { requestConfirmation } from '../../../services/dialogService';
+import { countRecords } from '../../../utils/import/importPreview';
 
-export default function ImportScreen() {
+function PickStep({ flow }) {
   const { t } = useTranslation();
-  return <Screen header={<ScreenHeader hasBackButton title={t('import.title')} />} />;
+  const hasChild = Boolean(useSelectedChild());
+  const { error } = flow.state;
+
+  return (
+    <>
+      <OfflineBanner message={t('import.offline')} />
+      {error && <ImportErrorBanner error={error} onChooseDateOrder={flow.chooseDateOrder} />}
+      {hasChild ? <ImportPicker onRead={flow.readInputs} /> : <NoChildState />}
+      <ImportHistory />
+    </>
+  );
+}
+
+function ParsingStep({ flow }) {
+  const { t } = useTranslation();
+  const action = { label: t('common.cancel'), onPress: flow.reset };
+  return (
+    <ProgressCard title={t('import.parsing')} progress={flow.state.progress} action={action} />
+  );
+}
+
+function PreviewStep({ flow }) {
+  const { t } = useTranslation();
+  return countRecords(flow.state.preview.records) > 0 ? (
+    <ImportPreview state={flow.state} onImport={flow.startUpload} onCancel={flow.reset} />
+  ) : (
+    <EmptyState
+      icon="file-search-outline"
+      title={t('import.noRecordsTitle')}
+      message={t('import.noRecordsMessage')}
+      action={{ label: t('import.chooseAgain'), onPress: flow.reset }}
+    />
+  );
+}
+
+function UploadingStep({ flow }) {
+  const { t } = useTranslation();
+  return (
+    <ProgressCard
+      title={t('import.uploading')}
+      message={t('import.keepOpen')}
+      progress={flow.state.progress}
+      action={{ label: t('import.pause'), onPress: flow.pauseUpload }}
+    />
+  );
+}
+
+function SummaryStep({ flow }) {
+  return <ImportSummary state={flow.state} onRestart={flow.reset} />;
+}
+
+const STEPS = {
+  pick: PickStep,
+  parsing: ParsingStep,
+  preview: PreviewStep,
+  uploading: UploadingStep,
+  summary: SummaryStep,
+};
+
+export default function ImportScreen({ navigation }) {
+  const { t } = useTranslation();
+  const flow = useImportFlow();
+  const { step, preview } = flow.state;
+  const Step = STEPS[step];
+  const skippedRows = step === 'preview' || step === 'summary' ? preview.skippedRows : [];
+
+  usePreventRemove(step === 'uploading', async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('import.leaveTitle'),
+      message: t('import.leaveMessage'),
+      confirmLabel: t('import.leaveConfirm'),
+      cancelLabel: t('import.leaveCancel'),
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const renderSkippedRow = ({ item }) => (
+    <SkippedRow
+      row={item}
+      fileName={preview.fileNames.length > 1 && preview.fileNames[item.fileIndex]}
+    />
+  );
+
+  // The key starts each step at the top.
+  return (
+    <Screen
+      key={step}
+      header={
+        <ScreenHeader hasBackButton title={t('import.title')} subtitle={t('import.subtitle')} />
+      }
+      list={{ data: skippedRows, renderItem: renderSkippedRow }}
+    >
+      <Step flow={flow} />
+      {skippedRows.length > 0 && (
+        <SectionHeader title={translateCount('import.skippedCount', skippedRows.length)} />
+      )}
+    </Screen>
+  );
 }

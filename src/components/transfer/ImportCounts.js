@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CARE_TYPES } from '../../constants/careTypes';
+import { SPACING } from '../../constants/theme';
+import { formatNumber } from '../../i18n/formatters';
+import { countRecordsByKind } from '../../utils/import/importPreview';
+import AppText from '../common/AppText';
+import IconCircle from '../common/IconCircle';
+
+const COLLECTION_ICONS = {
+  growthEntries: { icon: 'ruler', tone: 'diaper' },
+  illnessEntries: { icon: 'thermometer', tone: 'food' },
+  memories: { icon: 'star-outline', tone: 'bottle' },
+};
+
+export default function ImportCounts({ records }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.grid}>
+      {countRecordsByKind(records).map(({ kind, count }) => {
+        const { icon, tone } = CARE_TYPES[kind] ?? COLLECTION_ICONS[kind];
+        const label = t(kind in CARE_TYPES ? `care.types.${kind}` : `import.kinds.${kind}`);
+        return (
+          <View key={kind} accessible aria-label={`${label}: ${count}`} style={styles.item}>
+            <IconCircle icon={icon} tone={tone} size={28} />
+            <View style={styles.texts}>
+              <AppText weight="semibold" isTabular>
+                {formatNumber(count)}
+              </AppText>
+              <AppText size="caption" color="textMuted">
+                {label}
+              </AppText>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  item: { width: '33.3%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  texts: { flex: 1 },
+});

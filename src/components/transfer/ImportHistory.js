@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canUndoImport } from '../../../functions/src/domain/importRecords';
+import { useFamily, useParentLookup, useUid } from '../../hooks/useFamily';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { joinDetails } from '../../i18n/formatters';
+import { describeDateRange, translateCount } from '../../i18n/importText';
+import { requestConfirmation } from '../../services/dialogService';
+import { showErrorToast } from '../../services/errorService';
+import { showToast } from '../../services/toastService';
+import { undoImport } from '../../services/transfer/importService';
+import AppText from '../common/AppText';
+import Avatar from '../common/Avatar';
+import Button from '../common/Button';
+import ListRow from '../common/ListRow';
+import SectionHeader from '../common/SectionHeader';
+
+function ImportRow({ entry }) {
+  const { t } = useTranslation();
+  const uid = useUid();
+  const { memberIds } = useFamily() ?? { memberIds: [] };
+  const child = useRecord('children', entry.childId);
+  const importer = useParentLookup()(entry.createdBy);
+  const [isUndoing, setIsUndoing] = useState(false);
+  const title = joinDetails([t(`import.sources.${entry.source}`), child?.name]);
+  const dateRange = describeDateRange(entry);
+
+  async function handleUndo() {
+    const isConfirmed = await requestConfirmation({
+      title: t('import.undoTitle'),
+      message: translateCount('import.undoMessage', entry.addedCount),
+      confirmLabel: t('import.undoConfirm'),
+    });
+    if (isConfirmed) {
+      setIsUndoing(true);
+      await undoImport(entry.id).then(
+        () => showToast({ message: t('import.undone') }),
+        showErrorToast,
+      );
+      setIsUndoing(false);
+    }
+  }
+
+  const canUndo = canUndoImport(entry, { uid, memberIds });
+  const statusKey = `import.statuses.${entry.status}${canUndo ? '' : 'ByPartner'}`;
+  const undoButton = canUndo && (
+    <Button
+      variant="link"
+      color="danger"
+      label={t('import.undo')}
+      aria-label={t('import.undoLabel', { title, dateRange })}
+      isLoading={isUndoing}
+      onPress={handleUndo}
+    />
+  );
+
+  return (
+    <ListRow
+      testID="import-row"
+      leading={<Avatar uid={entry.createdBy} size={32} />}
+      title={title}
+      detail={`${dateRange}\n${translateCount('import.recordCount', entry.addedCount)}`}
+      accessory={undoButton}
+    >
+      {entry.status !== 'complete' && !isUndoing && (
+        <AppText size="small" weight="medium" color="warning">
+          {t(statusKey, { name: importer.name })}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
+
+/** The family's imports, newest first, each with Undo for the parent who may use it. */
+export default function ImportHistory() {
+  const { t } = useTranslation();
+  const imports = [...useRecords('imports')].sort((a, b) => b.createdAt - a.createdAt);
+
+  return (
+    imports.length > 0 && (
+      <>
+        <SectionHeader title={t('import.history')} />
+        {imports.map((entry) => (
+          <ImportRow key={entry.id} entry={entry} />
+        ))}
+      </>
+    )
+  );
+}

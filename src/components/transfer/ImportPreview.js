@@ -1,0 +1,88 @@
+import { useCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useChildren, useSelectedChild } from '../../hooks/useChildren';
+import { joinDetails } from '../../i18n/formatters';
+import { describeDateRange, translateCount } from '../../i18n/importText';
+import { getErrorMessage } from '../../services/errorService';
+import { countRecords, findMatchingChild } from '../../utils/import/importPreview';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Chip from '../common/Chip';
+import ChipRow from '../common/ChipRow';
+import Field from '../forms/Field';
+import ImportCounts from './ImportCounts';
+import ImportNotices from './ImportNotices';
+import OfflineBanner from './OfflineBanner';
+
+/** `state` is the preview step of `useImportFlow`, with at least one record. */
+export default function ImportPreview({ state, onImport, onCancel }) {
+  const { t } = useTranslation();
+  const { preview, error, isPaused } = state;
+  const [{ timeZone }] = useCalendars();
+  const children = useChildren().filter(({ archived }) => !archived);
+  const selectedChild = useSelectedChild();
+  const [childId, setChildId] = useState(
+    state.childId ?? (findMatchingChild(preview.child, children) ?? selectedChild)?.id,
+  );
+  const child = children.find(({ id }) => id === childId);
+  const recordCount = countRecords(preview.records);
+  const isInterrupted = Boolean(error || isPaused);
+
+  return (
+    <>
+      {isInterrupted && (
+        <Banner
+          tone={error ? 'danger' : 'warning'}
+          icon={error ? 'alert-circle-outline' : 'pause-circle-outline'}
+          title={t(error ? 'import.failed' : 'import.paused')}
+          message={[error && getErrorMessage(error), t('import.resumeHint')]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      )}
+      <Card>
+        <View>
+          <AppText size="small" weight="semibold" color="textMuted">
+            {joinDetails([t(`import.sources.${preview.source}`), preview.child?.name])}
+          </AppText>
+          <AppText size="heading" weight="bold">
+            {translateCount('import.recordCount', recordCount)}
+          </AppText>
+          <AppText>{describeDateRange(preview)}</AppText>
+        </View>
+        <ImportCounts records={preview.records} />
+        <AppText size="small" color="textMuted">
+          {joinDetails([t('import.timeZone'), timeZone])}
+        </AppText>
+      </Card>
+      <Field label={t('import.child')}>
+        <ChipRow role="radiogroup" aria-label={t('import.child')}>
+          {children.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              isSelected={id === childId}
+              onPress={() => setChildId(id)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <ImportNotices preview={preview} child={child} />
+      <OfflineBanner message={t('import.offline')} />
+      <Button
+        label={isInterrupted ? t('import.resume') : translateCount('import.submit', recordCount)}
+        disabled={!child}
+        onPress={() => onImport(childId)}
+      />
+      <Button variant="secondary" label={t('import.chooseAgain')} onPress={onCancel} />
+      <AppText size="small" color="textMuted" isCentered>
+        {t('import.effects')}
+      </AppText>
+    </>
+  );
+}

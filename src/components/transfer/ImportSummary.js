@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../hooks/useRecords';
+import { translateCount } from '../../i18n/importText';
+import { countRecords } from '../../utils/import/importPreview';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+
+/** `state` is the summary step of `useImportFlow`. */
+export default function ImportSummary({ state: { preview, childId, addedCount }, onRestart }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const child = useRecord('children', childId);
+  const existingCount = countRecords(preview.records) - addedCount;
+  const sentences = [
+    addedCount > 0 && t('import.addedFor', { name: child?.name }),
+    existingCount > 0 && translateCount('import.existing', existingCount),
+  ];
+
+  return (
+    <>
+      <EmptyState
+        icon="check-bold"
+        tone="success"
+        title={addedCount > 0 ? translateCount('import.added', addedCount) : t('import.nothingNew')}
+        message={sentences.filter(Boolean).join('\n')}
+      />
+      <Button label={t('import.done')} onPress={navigation.goBack} />
+      <Button variant="secondary" label={t('import.importMore')} onPress={onRestart} />
+    </>
+  );
+}
