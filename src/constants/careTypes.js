@@ -16,5 +16,8 @@ export const CARE_TYPES = {
   note: { icon: 'note-text-outline', tone: 'primary', taskMinutes: 0, task: 'note' },
 };
 
+/** A record of these types says nothing without its text, so they open a form before saving. */
+export const FORM_FIRST_TYPES = ['medicine', 'note'];
+
 export const BREAST_SIDES = ['l', 'r', 'both'];
 export const DIAPER_KINDS = ['wet', 'dirty', 'both'];

@@ -24,11 +24,11 @@ export function useCareEventsInRange(childId, range) {
   );
 }
 
-/** Returns a child's latest recent event of `type`, or undefined. */
-export function useLatestCareEvent(childId, type) {
+/** Returns a child's latest recent event of `type` that passes `predicate`, or undefined. */
+export function useLatestCareEvent(childId, type, predicate = () => true) {
   const range = useRecentRange();
   useRangeLoader('careEvents', range);
-  const isMatch = (event) => event.type === type && event.childId === childId;
+  const isMatch = (event) => event.type === type && event.childId === childId && predicate(event);
   return useFamilyDataStore((state) => selectLatestRecord(state, 'careEvents', range, isMatch));
 }
 

@@ -14,6 +14,11 @@ export function getCareEventTitle(event) {
   return joinDetails([i18next.t(`care.types.${event.type}`), duration]);
 }
 
+/** Names a value of the `diaper` field, which a potty record words differently. */
+export function getDiaperKindName(type, kind) {
+  return i18next.t(type === 'potty' ? `care.pottyKinds.${kind}` : `care.diapers.${kind}`);
+}
+
 function describeSides({ side, leftMin, rightMin }) {
   const timedSides = joinDetails([
     leftMin && i18next.t('care.leftDuration', { duration: formatDuration(leftMin) }),
@@ -29,7 +34,7 @@ export function describeCareEvent(event) {
     isRunningSleep(event) && i18next.t('care.asleep'),
     describeSides(event),
     amountMl && i18next.t('format.millilitres', { amount: amountMl }),
-    diaper && i18next.t(`care.diapers.${diaper}`),
+    diaper && getDiaperKindName(event.type, diaper),
     joinList(event.foods),
     event.medicineName,
     event.medicineAmount,

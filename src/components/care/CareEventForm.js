@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_LENGTHS } from '../../../functions/src/domain/limits';
 import { CARE_TYPES } from '../../constants/careTypes';
 import { useFoodCautions } from '../../hooks/useFoodCautions';
+import { inferSide } from '../../utils/nursingTimer';
 import CheckboxRow from '../common/CheckboxRow';
 import DateTimeField from '../forms/DateTimeField';
 import FormSheet from '../forms/FormSheet';
@@ -11,15 +12,20 @@ import ListField, { createListValue, getListItems } from '../forms/ListField';
 import TextField from '../forms/TextField';
 import CareTypeFields from './CareTypeFields';
 import CautionBanner from './CautionBanner';
+import RecentFoodChips from './RecentFoodChips';
 
 const EDITABLE_FIELDS = [
   'startAt',
   'endAt',
   'amountMl',
   'side',
+  'leftMin',
+  'rightMin',
   'diaper',
   'settleMin',
   'difficulty',
+  'medicineName',
+  'medicineAmount',
   'note',
 ];
 
@@ -32,13 +38,13 @@ function toEventValues(event, values) {
   // Only a sleep has an end field. Any other event keeps its duration when its time changes.
   const hasFixedDuration = event.type !== 'sleep' && event.endAt !== null;
   const endAt = hasFixedDuration ? event.endAt + values.startAt - event.startAt : values.endAt;
-  return { ...values, endAt, foods: getListItems(values.foods) };
+  return { ...values, endAt, side: inferSide(values), foods: getListItems(values.foods) };
 }
 
 const getCautionKey = ({ food, allergenGroup, isChildAllergen }) =>
   [food, allergenGroup, isChildAllergen].join('/');
 
-/** The form for the values of `event`. `onSubmit` gets the edited fields. */
+/** The form for the values of `event`, which has no `id` when it is new. `onSubmit` gets the edited fields. */
 export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: toFormValues(event) });
@@ -50,6 +56,21 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
   const isAcknowledged = cautions.every((item) => acknowledgedKeys.includes(getCautionKey(item)));
   const { icon, tone } = CARE_TYPES[event.type];
 
+  function addFood(food) {
+    const items = [...foodList.items, food];
+    form.setValue('foods', { ...foodList, items }, { shouldDirty: true, shouldValidate: true });
+  }
+
+  // The medicine fields come first, so that the last dose is visible without scrolling.
+  const isTimeAfterFields = event.type === 'medicine';
+  const timeField = (
+    <DateTimeField
+      control={control}
+      name="startAt"
+      label={t(event.type === 'sleep' ? 'care.fields.sleepStartAt' : 'care.fields.startAt')}
+    />
+  );
+
   return (
     <FormSheet
       form={form}
@@ -60,12 +81,9 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
       onSubmit={(values) => onSubmit(toEventValues(event, values))}
       {...sheetProps}
     >
-      <DateTimeField
-        control={control}
-        name="startAt"
-        label={t(event.type === 'sleep' ? 'care.fields.sleepStartAt' : 'care.fields.startAt')}
-      />
-      <CareTypeFields control={control} type={event.type} />
+      {!isTimeAfterFields && timeField}
+      <CareTypeFields control={control} event={event} />
+      {isTimeAfterFields && timeField}
       {event.type === 'food' && (
         <ListField
           control={control}
@@ -73,7 +91,9 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
           label={t('care.fields.foods')}
           placeholder={t('care.foodPlaceholder')}
           isFlagged={(food) => cautions.some((caution) => caution.food === food)}
-        />
+        >
+          <RecentFoodChips childId={event.childId} excludedFoods={foods} onSelect={addFood} />
+        </ListField>
       )}
       {cautions.length > 0 && (
         <CautionBanner cautions={cautions} childName={childName}>
@@ -93,6 +113,7 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
         label={t('care.fields.note')}
         placeholder={t('care.notePlaceholder')}
         maxLength={MAX_LENGTHS.note}
+        isRequired={event.type === 'note'}
         multiline
       />
     </FormSheet>

@@ -1,6 +1,7 @@
 import { useCareEventsInRange } from '../../hooks/useCareEvents';
 import { getDateRange } from '../../utils/dates';
 import { findOverlappingSleepIds } from '../../utils/sleepIntervals';
+import HistoryGapBanner from '../common/HistoryGapBanner';
 import LoadingState from '../common/LoadingState';
 import Screen from '../common/Screen';
 import CareEventRow from './CareEventRow';
@@ -17,12 +18,15 @@ export default function CareTimeline({
   emptyState,
   children,
 }) {
-  const { records, isLoaded } = useCareEventsInRange(childId, getDateRange(date));
+  const { records, isLoaded, isComplete } = useCareEventsInRange(childId, getDateRange(date));
   const overlappingIds = findOverlappingSleepIds(records.filter(({ type }) => type === 'sleep'));
+
+  // An incomplete day may have records that this phone lacks, so it is not shown as empty.
+  const loadedEmptyState = isComplete ? emptyState : null;
 
   const list = {
     data: records.filter(filter),
-    ListEmptyComponent: isLoaded ? emptyState : <LoadingState />,
+    ListEmptyComponent: isLoaded ? loadedEmptyState : <LoadingState />,
     renderItem: ({ item }) => (
       <CareEventRow event={item} date={date} isOverlapping={overlappingIds.includes(item.id)} />
     ),
@@ -31,6 +35,7 @@ export default function CareTimeline({
   return (
     <Screen header={header} list={list}>
       {children}
+      {!isComplete && <HistoryGapBanner />}
     </Screen>
   );
 }

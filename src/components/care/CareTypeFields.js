@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../functions/src/domain/limits';
-import { BREAST_SIDES, DIAPER_KINDS } from '../../constants/careTypes';
+import { DIAPER_KINDS } from '../../constants/careTypes';
+import { getDiaperKindName } from '../../i18n/careText';
 import { findEndError } from '../../utils/timeValidation';
 import ChoiceField from '../forms/ChoiceField';
 import DateTimeField from '../forms/DateTimeField';
 import NumberField from '../forms/NumberField';
+import NursingFields from '../nursing/NursingFields';
+import MedicineFields from './MedicineFields';
 import SettlingFields from './SettlingFields';
 
-function SideField({ control }) {
-  const { t } = useTranslation();
-  const options = BREAST_SIDES.map((value) => ({ value, label: t(`care.sides.${value}`) }));
-  return (
-    <ChoiceField control={control} name="side" label={t('care.fields.side')} options={options} />
-  );
-}
+const AMOUNT_PRESETS_ML = { bottle: [80, 120, 160, 200], pumping: [30, 60, 90, 120] };
 
-function AmountField({ control }) {
+function AmountField({ control, event }) {
   const { t } = useTranslation();
   return (
     <NumberField
@@ -25,14 +22,17 @@ function AmountField({ control }) {
       unit="ml"
       range={RANGES.amountMl}
       step={10}
-      presets={[80, 120, 160, 200]}
+      presets={AMOUNT_PRESETS_ML[event.type]}
     />
   );
 }
 
-function DiaperField({ control }) {
+function DiaperField({ control, event }) {
   const { t } = useTranslation();
-  const options = DIAPER_KINDS.map((value) => ({ value, label: t(`care.diapers.${value}`) }));
+  const options = DIAPER_KINDS.map((value) => ({
+    value,
+    label: getDiaperKindName(event.type, value),
+  }));
   return (
     <ChoiceField
       control={control}
@@ -63,13 +63,18 @@ function SleepEndField({ control }) {
 }
 
 const FIELDS_BY_TYPE = {
-  breast: [SideField],
+  breast: [NursingFields],
   bottle: [AmountField],
   diaper: [DiaperField],
   sleep: [SleepEndField, SettlingFields],
+  pumping: [AmountField],
+  medicine: [MedicineFields],
+  potty: [DiaperField],
 };
 
 /** The fields that only one care type has, apart from the foods. */
-export default function CareTypeFields({ control, type }) {
-  return FIELDS_BY_TYPE[type]?.map((Fields, index) => <Fields key={index} control={control} />);
+export default function CareTypeFields({ control, event }) {
+  return FIELDS_BY_TYPE[event.type]?.map((Fields, index) => (
+    <Fields key={index} control={control} event={event} />
+  ));
 }

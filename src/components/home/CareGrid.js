@@ -4,28 +4,36 @@ import { StyleSheet, View } from 'react-native';
 import { CARE_TYPES } from '../../constants/careTypes';
 import { SPACING } from '../../constants/theme';
 import { useCareGrid } from '../../hooks/useCareGrid';
-import { useLogCareEvent } from '../../hooks/useLogCareEvent';
+import { useStartCareEvent } from '../../hooks/useStartCareEvent';
+import ForgottenTimerBanner from '../nursing/ForgottenTimerBanner';
 import CareTile from './CareTile';
+import NursingTile from './NursingTile';
 import SleepTile from './SleepTile';
 import SmallTile from './SmallTile';
 
 export default function CareGrid({ child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const logCareEvent = useLogCareEvent();
+  const startCareEvent = useStartCareEvent();
   const { largeTypes, smallTypes } = useCareGrid(child);
   const isAloneInRow = (index) => index === largeTypes.length - 1 && index % 2 === 0;
+
+  function renderLargeTile(type, index) {
+    switch (type) {
+      case 'sleep':
+        return <SleepTile key={type} childId={child.id} />;
+      case 'breast':
+        return <NursingTile key={type} childId={child.id} />;
+      default:
+        return <CareTile key={type} childId={child.id} type={type} isWide={isAloneInRow(index)} />;
+    }
+  }
 
   return (
     <>
       <View style={styles.grid}>
-        {largeTypes.map((type, index) =>
-          type === 'sleep' ? (
-            <SleepTile key={type} childId={child.id} />
-          ) : (
-            <CareTile key={type} childId={child.id} type={type} isWide={isAloneInRow(index)} />
-          ),
-        )}
+        {largeTypes.map(renderLargeTile)}
+        {!largeTypes.includes('breast') && <NursingTile childId={child.id} isHiddenWhenIdle />}
       </View>
       <View style={styles.grid}>
         {smallTypes.map((type) => (
@@ -35,7 +43,7 @@ export default function CareGrid({ child }) {
             tone={CARE_TYPES[type].tone}
             label={t(`care.types.${type}`)}
             aria-label={t(`care.log.${type}`)}
-            onPress={() => logCareEvent({ childId: child.id, type })}
+            onPress={() => startCareEvent({ childId: child.id, type })}
           />
         ))}
         <SmallTile
@@ -45,6 +53,7 @@ export default function CareGrid({ child }) {
           onPress={() => navigation.navigate('MoreCare', { childId: child.id })}
         />
       </View>
+      <ForgottenTimerBanner childId={child.id} />
     </>
   );
 }

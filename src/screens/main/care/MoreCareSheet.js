@@ -1,20 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import IconButton from '../../../components/common/IconButton';
 import ListRow from '../../../components/common/ListRow';
 import Sheet from '../../../components/common/Sheet';
 import { CARE_TYPES } from '../../../constants/careTypes';
 import { useCareGrid } from '../../../hooks/useCareGrid';
-import { useLogCareEvent } from '../../../hooks/useLogCareEvent';
 import { useRecord } from '../../../hooks/useRecords';
+import { useStartCareEvent } from '../../../hooks/useStartCareEvent';
+import { togglePinnedCareType } from '../../../services/carePinService';
+
+function PinButton({ type, isPinned }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={isPinned ? 'pin' : 'pin-outline'}
+      color={isPinned ? 'primary' : 'textMuted'}
+      label={t(isPinned ? 'pins.unpin' : 'pins.pin', { type: t(`care.types.${type}`) })}
+      onPress={() => togglePinnedCareType(type)}
+    />
+  );
+}
 
 export default function MoreCareSheet({ navigation, route }) {
   const { t } = useTranslation();
-  const child = useRecord('children', route.params.childId);
-  const { moreTypes } = useCareGrid(child);
-  const logCareEvent = useLogCareEvent();
+  const { childId } = route.params;
+  const child = useRecord('children', childId);
+  const { smallTypes, moreTypes } = useCareGrid(child);
+  const startCareEvent = useStartCareEvent();
 
-  function handleLog(type) {
+  function handleSelect(type) {
     navigation.goBack();
-    logCareEvent({ childId: child.id, type });
+    startCareEvent({ childId, type });
   }
 
   return (
@@ -26,9 +43,28 @@ export default function MoreCareSheet({ navigation, route }) {
           tone={CARE_TYPES[type].tone}
           title={t(`care.types.${type}`)}
           aria-label={t(`care.log.${type}`)}
-          onPress={() => handleLog(type)}
+          onPress={() => handleSelect(type)}
+          accessory={
+            <View style={styles.buttons}>
+              {type === 'breast' && (
+                <IconButton
+                  icon="timer-outline"
+                  label={t('nursing.title')}
+                  onPress={() => navigation.replace('NursingTimer', { childId })}
+                />
+              )}
+              <PinButton type={type} isPinned={smallTypes.includes(type)} />
+            </View>
+          }
         />
       ))}
+      <AppText size="small" color="textMuted" isCentered>
+        {t('pins.hint')}
+      </AppText>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+});

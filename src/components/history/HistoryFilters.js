@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CARE_TYPES } from '../../constants/careTypes';
+import { SPACING } from '../../constants/theme';
+import { useCareEventsInRange } from '../../hooks/useCareEvents';
+import { useMembers, useParentLookup } from '../../hooks/useFamily';
+import { getDateRange } from '../../utils/dates';
+import { toggleListItem } from '../../utils/textLists';
+import Chip from '../common/Chip';
+import ChipRow from '../common/ChipRow';
+
+/** No selected type means every type, and a null `loggerId` means both parents. */
+export const NO_FILTERS = { types: [], loggerId: null };
+
+export function matchesFilters(event, { types, loggerId }) {
+  return (
+    (types.length === 0 || types.includes(event.type)) &&
+    (loggerId === null || event.loggerId === loggerId)
+  );
+}
+
+function TypeFilter({ types, onChange }) {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('history.typeFilter')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      <Chip
+        role="checkbox"
+        label={t('history.allTypes')}
+        isSelected={types.length === 0}
+        onPress={() => onChange([])}
+      />
+      {Object.entries(CARE_TYPES).map(([type, { icon, tone }]) => (
+        <Chip
+          key={type}
+          role="checkbox"
+          icon={icon}
+          tone={tone}
+          label={t(`care.types.${type}`)}
+          isSelected={types.includes(type)}
+          onPress={() => onChange(toggleListItem(types, type))}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** Offers the members, and any former member who logged on `date`. */
+function ParentFilter({ childId, date, loggerId, onChange }) {
+  const { t } = useTranslation();
+  const { members } = useMembers();
+  const getParent = useParentLookup();
+  const { records } = useCareEventsInRange(childId, getDateRange(date));
+  const uids = new Set(
+    [...members.map(({ id }) => id), ...records.map((event) => event.loggerId), loggerId].filter(
+      Boolean,
+    ),
+  );
+  if (uids.size < 2) {
+    return null;
+  }
+
+  return (
+    <ChipRow role="radiogroup" aria-label={t('history.parentFilter')}>
+      {[null, ...uids].map((uid) => (
+        <Chip
+          key={uid ?? 'everyone'}
+          role="radio"
+          label={uid ? getParent(uid).name : t('history.allParents')}
+          isSelected={uid === loggerId}
+          onPress={() => onChange(uid)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export default function HistoryFilters({ childId, date, filters, onChange }) {
+  return (
+    <View>
+      <TypeFilter types={filters.types} onChange={(types) => onChange({ ...filters, types })} />
+      <ParentFilter
+        childId={childId}
+        date={date}
+        loggerId={filters.loggerId}
+        onChange={(loggerId) => onChange({ ...filters, loggerId })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips scroll to the edges of the screen, past its padding.
+  scroller: { marginHorizontal: -SPACING.xl },
+  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+});

@@ -1,0 +1,11 @@
+import NoChildState from '../children/NoChildState';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+
+export default function NoChildScreen({ title }) {
+  return (
+    <Screen header={<ScreenHeader hasBackButton title={title} />}>
+      <NoChildState />
+    </Screen>
+  );
+}
