@@ -49,7 +49,7 @@ test('the server accepts pumping, potty and a note, and a pin survives a restart
   await page.getByRole('radio', { name: 'Pee', exact: true }).click();
   await getButton(page, 'Save').click();
   await selectMoreCare(page, 'Write a note');
-  await fillField(page, 'Note', 'Nails trimmed');
+  await fillField(page, 'Your note', 'Nails trimmed');
   await getButton(page, 'Save').click();
   await waitUntilSynced(page);
 

@@ -57,7 +57,7 @@ defineScreenshots(
 
     await openRoute(page, 'ChildPicker');
     await page
-      .getByRole('button', { name: new RegExp(`^${family.documents.children[1].name}`) })
+      .getByRole('button', { name: new RegExp(`^${family.documents.children[1].name} `) })
       .click();
     await capture(page, 'home-toddler');
     await press('care.log.food');

@@ -41,7 +41,7 @@ defineScreenshots('history', async ({ seedGeneratedFamily, openHome, capture, tr
 
   await openRoute(page, 'ChildPicker');
   const toddlerName = family.documents.children[1].name;
-  await page.getByRole('button', { name: new RegExp(`^${toddlerName}`) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${toddlerName} `) }).click();
   await openRoute(page, 'FoodsTried');
   await capture(page, 'foods');
   await page.getByTestId('tried-food-row').first().click();

@@ -5,6 +5,7 @@ import { getSyncEngine } from '../services/session/familySession';
 import { selectFamily, selectIsRangeComplete } from '../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../stores/familyDataStore';
 import { getPartitionCollection, getPartitionKey, getUtcMonth } from '../utils/partitions';
+import { useRecentRange } from './useCareEvents';
 
 const COLLECTION = 'careEvents';
 const WHOLE_RANGE = { from: 0, to: Infinity };
@@ -56,12 +57,13 @@ function useMonthScan(childId, type) {
 }
 
 /**
- * Returns all of a child's events of `type`, newest first. Loaded months are available at once and
- * stay up to date; `isLoaded` turns true when the others have been read from storage. `isComplete`
- * is false while part of the history has not reached this phone.
+ * Returns all of a child's events of `type`, newest first. Until `isLoaded`, while older months are
+ * read from storage, it returns the recent events only. `isComplete` is false while part of the
+ * history has not reached this phone.
  */
 export function useCareHistory(childId, type) {
   const scan = useMonthScan(childId, type);
+  const { from: recentStart } = useRecentRange();
   const loadedKeys = useFamilyDataStore(useShallow(selectLoadedKeys));
   const loadedEvents = useFamilyDataStore(
     useShallow((state) =>
@@ -78,8 +80,10 @@ export function useCareHistory(childId, type) {
     const storedEvents = (scan?.months ?? [])
       .filter(({ key }) => !loadedKeys.includes(key))
       .flatMap((month) => month.events);
-    return [...loadedEvents, ...storedEvents].sort((a, b) => b.startAt - a.startAt);
-  }, [scan, loadedKeys, loadedEvents]);
+    return [...loadedEvents, ...storedEvents]
+      .filter((event) => scan || event.startAt >= recentStart)
+      .sort((a, b) => b.startAt - a.startAt);
+  }, [scan, loadedKeys, loadedEvents, recentStart]);
 
   return { events, isLoaded: scan !== null, isComplete: isDownloaded && !scan?.hasFailed };
 }

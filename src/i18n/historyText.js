@@ -27,11 +27,10 @@ export function formatMetricValue(metric, value, style = 'full') {
 
 /** Formats a span of dates, with the year when it does not end in that of `today`. */
 export function formatDateSpan(firstDate, lastDate, today) {
-  return i18next.t(isSameYear(lastDate, today) ? 'patterns.span' : 'patterns.spanWithYear', {
-    first: formatDate(firstDate, 'short'),
-    last: formatDate(lastDate, 'short'),
-    firstWithYear: formatDate(firstDate, 'medium'),
-    lastWithYear: formatDate(lastDate, 'medium'),
+  const style = isSameYear(lastDate, today) ? 'short' : 'medium';
+  return i18next.t('patterns.span', {
+    first: formatDate(firstDate, style),
+    last: formatDate(lastDate, style),
   });
 }
 

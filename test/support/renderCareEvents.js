@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCareEvent } from './factories';
-import { renderApp } from './renderApp';
+import { NOW, renderApp } from './renderApp';
 
 /** Returns the instant of a `yyyy-MM-ddTHH:mm` in Tokyo. */
 export const toTokyoInstant = (localTime) => Date.parse(`${localTime}+09:00`);
@@ -19,6 +19,9 @@ export function renderCareEvents(events, options) {
   });
   return renderApp({ records, ...options });
 }
+
+/** Moves the listener's cursor past the old records, so that only the backfill delivers them. */
+export const RECENT_EVENT = { type: 'bath', startAt: NOW };
 
 /** Returns a `prepare` option that holds back the records older than 35 days, and their release. */
 export function createBackfillGate() {

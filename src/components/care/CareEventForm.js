@@ -110,7 +110,7 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
       <TextField
         control={control}
         name="note"
-        label={t('care.fields.note')}
+        label={t(event.type === 'note' ? 'care.fields.noteText' : 'care.fields.note')}
         placeholder={t('care.notePlaceholder')}
         maxLength={MAX_LENGTHS.note}
         isRequired={event.type === 'note'}

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../constants/time';
 import { useElapsed, useToday } from '../../hooks/useClock';
 import { useParentLookup } from '../../hooks/useFamily';
 import { formatDateTime, formatElapsed, joinDetails } from '../../i18n/formatters';
+import { selectIsRangeComplete } from '../../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
 import Banner from '../common/Banner';
 import HistoryGapBanner from '../common/HistoryGapBanner';
@@ -41,6 +42,12 @@ export default function LastDoseBanner({
 }) {
   const { t } = useTranslation();
   const isOnline = useFamilyDataStore((state) => state.connection === 'online');
+  // Records missing from before the matching dose cannot change which dose is the last.
+  const isCompleteSinceDose = useFamilyDataStore(
+    (state) =>
+      Boolean(lastMatchingDose) &&
+      selectIsRangeComplete(state, 'careEvents', { from: lastMatchingDose.startAt, to: Infinity }),
+  );
   const doseText = useDoseText(lastMatchingDose ?? lastDose);
   const context = isEditing ? 'editing' : 'adding';
 
@@ -68,7 +75,7 @@ export default function LastDoseBanner({
       {!isOnline && (
         <Banner tone="warning" icon="cloud-off-outline" message={t('medicine.offline')} />
       )}
-      {Boolean(medicineName) && !lastMatchingDose && !isComplete && <HistoryGapBanner />}
+      {Boolean(medicineName) && !isComplete && !isCompleteSinceDose && <HistoryGapBanner />}
     </>
   );
 }

@@ -69,27 +69,29 @@ export default function TrendCard({ metric, average, bars }) {
             value ? formatMetricValue(metric, value, 'compact') : '–',
           )}
         />
-        <BarChart
-          data={bars.map(({ value }) => ({ value: value ?? 0 }))}
-          maxValue={Math.max(...bars.map(({ value }) => value ?? 0))}
-          width={chartWidth}
-          height={CHART_HEIGHT}
-          barWidth={BAR_WIDTH}
-          spacing={spacing}
-          initialSpacing={spacing / 2}
-          endSpacing={0}
-          barBorderTopLeftRadius={6}
-          barBorderTopRightRadius={6}
-          frontColor={colors[tone]}
-          xAxisColor={colors.border}
-          xAxisLabelsHeight={0}
-          yAxisThickness={0}
-          yAxisLabelWidth={0}
-          hideYAxisText
-          hideRules
-          disablePress
-          disableScroll
-        />
+        <View style={{ paddingLeft: spacing / 2 }}>
+          <BarChart
+            data={bars.map(({ value }) => ({ value: value ?? 0 }))}
+            maxValue={Math.max(...bars.map(({ value }) => value ?? 0))}
+            width={chartWidth - spacing}
+            height={CHART_HEIGHT}
+            barWidth={BAR_WIDTH}
+            spacing={spacing}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderTopLeftRadius={6}
+            barBorderTopRightRadius={6}
+            frontColor={colors[tone]}
+            xAxisColor={colors.border}
+            xAxisLabelsHeight={0}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            hideYAxisText
+            hideRules
+            disablePress
+            disableScroll
+          />
+        </View>
         <LabelRow color="textMuted" texts={bars.map(({ label }) => label)} />
       </View>
     </Card>

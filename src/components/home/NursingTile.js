@@ -22,15 +22,19 @@ function TimerTile({ timer, onPress }) {
     <Touchable
       aria-label={`${t('nursing.title')}, ${detail}`}
       onPress={onPress}
-      style={[TILE_STYLE, { backgroundColor: colors.breast }]}
+      style={[
+        TILE_STYLE,
+        styles.outline,
+        { backgroundColor: colors.breastTint, borderColor: colors.breast },
+      ]}
     >
       <View style={styles.topRow}>
-        <Icon name={CARE_TYPES.breast.icon} size={26} color="onPrimary" />
-        <Icon name={timer.isRunning ? 'timer' : 'timer-pause'} size={24} color="onPrimary" />
+        <Icon name={CARE_TYPES.breast.icon} size={26} color="breast" />
+        <Icon name={timer.isRunning ? 'timer' : 'timer-pause'} size={24} color="breast" />
       </View>
       <View>
-        <NursingStopwatch role="timer" timer={timer} color="onPrimary" />
-        <AppText size="small" color="onPrimary">
+        <NursingStopwatch role="timer" timer={timer} color="breast" />
+        <AppText size="small" color="textMuted">
           {detail}
         </AppText>
       </View>
@@ -70,5 +74,6 @@ export default function NursingTile({ childId, isHiddenWhenIdle = false }) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, flexBasis: TILE_STYLE.flexBasis, flexDirection: 'row' },
   timerButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  outline: { borderWidth: 2, padding: TILE_STYLE.padding - 2 },
   topRow: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -11,19 +11,22 @@ export default function NursingSideButton({ timer, side, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isRunning = timer.isRunning && timer.side === side;
-  const color = isRunning ? 'onPrimary' : 'breast';
+  const color = isRunning ? 'breast' : 'textMuted';
+  const colorStyle = isRunning
+    ? { backgroundColor: colors.breastTint, borderColor: colors.breast }
+    : { backgroundColor: colors.card, borderColor: colors.border };
 
   return (
     <Touchable
       aria-label={t(isRunning ? `nursing.pause.${side}` : `nursing.start.${side}`)}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: isRunning ? colors.breast : colors.breastTint }]}
+      style={[styles.button, colorStyle]}
     >
       <AppText size="title" weight="bold" color={color}>
         {t(`care.sides.${side}`)}
       </AppText>
-      <Icon name={isRunning ? 'pause-circle' : 'play-circle'} size={56} color={color} />
-      <NursingStopwatch timer={timer} sides={[side]} color={isRunning ? color : 'text'} />
+      <Icon name={isRunning ? 'pause-circle' : 'play-circle'} size={56} color="breast" />
+      <NursingStopwatch timer={timer} sides={[side]} />
     </Touchable>
   );
 }
@@ -35,5 +38,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.lg,
     borderRadius: RADII.tile,
+    borderWidth: 2,
   },
 });

@@ -6,7 +6,11 @@ import {
   press,
   typeText,
 } from '../../../../../test/support/renderApp';
-import { createBackfillGate, renderCareEvents } from '../../../../../test/support/renderCareEvents';
+import {
+  createBackfillGate,
+  RECENT_EVENT,
+  renderCareEvents,
+} from '../../../../../test/support/renderCareEvents';
 import { DAY_MS, HOUR_MS } from '../../../../constants/time';
 
 const buildDose = (values) => ({
@@ -112,11 +116,18 @@ describe('last dose', () => {
     expect(screen.queryByText('No dose is logged under this name')).toBeNull();
   });
 
+  test('a gap before the last dose is not stated', async () => {
+    await openForm([buildDose()], { prepare: createBackfillGate().prepare });
+    await typeName('Cough syrup');
+    expect(screen.queryByText(/^Older records are still downloading/)).toBeNull();
+  });
+
   test('a gap in the history is stated until the older records arrive', async () => {
     const { prepare, releaseBackfill } = createBackfillGate();
-    await openForm([buildDose({ startAt: NOW - 400 * DAY_MS })], { prepare });
+    await openForm([buildDose({ startAt: NOW - 400 * DAY_MS }), RECENT_EVENT], { prepare });
     await typeName('Cough syrup');
     expect(screen.getByText(/^Older records are still downloading/)).toBeOnTheScreen();
+    expect(screen.queryByText('No dose is logged under this name')).toBeNull();
     await applyChange(releaseBackfill);
     expect(screen.getByText('Last given: 400 days ago')).toBeOnTheScreen();
   });

@@ -27,12 +27,12 @@ test('a note is saved only with its text', async () => {
   const { server } = await renderApp();
   await press('More care');
   await press('Write a note');
-  await typeText('Note', '  ');
+  await typeText('Your note', '  ');
   await press('Save');
-  expect(screen.getByText('Note is required.')).toBeOnTheScreen();
+  expect(screen.getByText('Your note is required.')).toBeOnTheScreen();
   expect(server.list('careEvents')).toEqual([]);
 
-  await typeText('Note', 'Nails trimmed');
+  await typeText('Your note', 'Nails trimmed');
   await press('Save');
   expect(server.list('careEvents')).toMatchObject([{ type: 'note', note: 'Nails trimmed' }]);
 });

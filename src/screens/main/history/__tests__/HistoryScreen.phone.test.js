@@ -9,6 +9,7 @@ import {
 } from '../../../../../test/support/renderApp';
 import {
   createBackfillGate,
+  RECENT_EVENT,
   queryTimelineRows,
   renderCareEvents,
   toTokyoInstant,
@@ -63,7 +64,7 @@ describe('choosing a day', () => {
 
   test('a day that has not arrived states the gap instead of being empty', async () => {
     const { prepare, releaseBackfill } = createBackfillGate();
-    await renderCareEvents([OLD_BOTTLE], { prepare });
+    await renderCareEvents([OLD_BOTTLE, RECENT_EVENT], { prepare });
     await openRoute('History', { date: '2024-12-24' });
     expect(screen.getByText(/^Older records are still downloading/)).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
