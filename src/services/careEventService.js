@@ -1,13 +1,24 @@
+import { isPlanSleep } from '../../functions/src/domain/trainingNights';
+import { selectRecords } from '../stores/familyDataSelectors';
+import { useFamilyDataStore } from '../stores/familyDataStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { createCareEventFields } from '../utils/careEvents';
 import { getUtcOffsetMinutes } from '../utils/dates';
 import { getSyncEngine } from './session/familySession';
 
+function isTrainingSleep(event) {
+  const plans = selectRecords(useFamilyDataStore.getState(), 'sleepPlans');
+  return plans.some((plan) => isPlanSleep(plan, event));
+}
+
 /** Logs a care event for the signed-in parent. `values` needs `childId` and `type`. */
 export function createCareEvent(values) {
   const loggerId = useSessionStore.getState().uid;
   const fields = createCareEventFields({ loggerId, startAt: Date.now(), ...values });
-  return getSyncEngine().createRecord('careEvents', fields);
+  return getSyncEngine().createRecord('careEvents', {
+    ...fields,
+    isTraining: isTrainingSleep(fields),
+  });
 }
 
 /** The stored UTC offset changes only with the time, so an edit abroad keeps the night bonus. */
@@ -15,7 +26,9 @@ export function updateCareEvent(event, values) {
   const { startAt = event.startAt } = values;
   const utcOffsetMinutes =
     startAt === event.startAt ? event.utcOffsetMinutes : getUtcOffsetMinutes(startAt);
-  getSyncEngine().updateRecord('careEvents', event, { ...values, utcOffsetMinutes });
+  const fields = { ...values, utcOffsetMinutes };
+  const isTraining = isTrainingSleep({ ...event, ...fields });
+  getSyncEngine().updateRecord('careEvents', event, { ...fields, isTraining });
 }
 
 export function deleteCareEvent(event) {

@@ -1,1 +1,1 @@
-export {};
+export { analyzeSleepTraining } from './analyzeSleepTraining.js';

@@ -5,13 +5,14 @@ import { CARE_TYPES } from '../../constants/careTypes';
 import { RADII, SPACING } from '../../constants/theme';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { useLastWakeAt, useRunningSleeps } from '../../hooks/useCareEvents';
-import { useElapsed } from '../../hooks/useClock';
+import { useClock, useElapsed } from '../../hooks/useClock';
 import { useDoublePressGuard } from '../../hooks/useDoublePressGuard';
 import { useLogCareEvent } from '../../hooks/useLogCareEvent';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDuration, formatElapsed, formatStopwatch } from '../../i18n/formatters';
 import { stopSleep } from '../../services/careEventService';
 import { playLogFeedback } from '../../services/hapticsService';
+import { isOverlongSleep } from '../../utils/sleepHistory';
 import AppText from '../common/AppText';
 import Gradient from '../common/Gradient';
 import Icon from '../common/Icon';
@@ -27,7 +28,7 @@ function Stopwatch({ startAt }) {
   );
 }
 
-function AsleepTile({ startAt, onPress }) {
+function AsleepTile({ startAt, isOverlong, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -46,7 +47,7 @@ function AsleepTile({ startAt, onPress }) {
       <View>
         <Stopwatch startAt={startAt} />
         <AppText size="small" color="onGradient">
-          {t('care.asleep')}
+          {t(isOverlong ? 'sleepEnd.tileDetail' : 'care.asleep')}
         </AppText>
       </View>
     </Touchable>
@@ -71,14 +72,22 @@ function AwakeTile({ childId, onPress }) {
   return <Tile type="sleep" detail={getDetail()} onPress={onPress} />;
 }
 
-/** Starts a sleep, or ends every running sleep of the child and asks how settling went. */
+/**
+ * Starts a sleep, or ends every running sleep of the child and asks how settling went. An overlong
+ * sleep did not end at the time of the press, so the tile asks for its end time instead.
+ */
 export default function SleepTile({ childId }) {
   const navigation = useNavigation();
   const logCareEvent = useLogCareEvent();
   const runningSleeps = useRunningSleeps(childId);
   const firstSleep = runningSleeps.at(-1);
+  const isOverlong = useClock((now) => Boolean(firstSleep) && isOverlongSleep(firstSleep, now));
 
   function stopRunningSleeps() {
+    if (isOverlong) {
+      navigation.navigate('SleepEnd', { eventId: firstSleep.id });
+      return;
+    }
     const endAt = Date.now();
     runningSleeps.forEach((sleep) => stopSleep(sleep, { endAt }));
     playLogFeedback();
@@ -91,7 +100,7 @@ export default function SleepTile({ childId }) {
   );
 
   return firstSleep ? (
-    <AsleepTile startAt={firstSleep.startAt} onPress={handlePress} />
+    <AsleepTile startAt={firstSleep.startAt} isOverlong={isOverlong} onPress={handlePress} />
   ) : (
     <AwakeTile childId={childId} onPress={handlePress} />
   );

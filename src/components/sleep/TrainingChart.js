@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CONTENT_STYLE, SPACING } from '../../constants/theme';
+import { formatDate, formatDuration } from '../../i18n/formatters';
+import { listChartSlots } from '../../utils/sleepPlans';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import NightBars, { Y_AXIS_WIDTH } from './NightBars';
+
+const MIN_SLOT_COUNT = 7;
+const HORIZONTAL_PADDING = 2 * (CONTENT_STYLE.paddingHorizontal + SPACING.lg);
+
+function ChartTitle({ title, unit, lastValue }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <AppText weight="bold">
+        {title}
+        {Boolean(unit) && <AppText size="small" color="textMuted">{` ${unit}`}</AppText>}
+      </AppText>
+      <AppText size="small" color="textMuted" isTabular>
+        {t('sleepTraining.chart.latest', { value: lastValue })}
+      </AppText>
+    </View>
+  );
+}
+
+/** Total sleep above wakings, on one axis of dates. `nights` are finished, and at least one. */
+export default function TrainingChart({ nights }) {
+  const { t } = useTranslation();
+  const width = Math.min(useWindowDimensions().width, CONTENT_STYLE.maxWidth) - HORIZONTAL_PADDING;
+  const slots = listChartSlots(nights, MIN_SLOT_COUNT);
+  const [first, last] = [nights[0].metrics, nights.at(-1).metrics];
+  const description = t('sleepTraining.chart.description', {
+    firstTotal: formatDuration(first.totalMin),
+    lastTotal: formatDuration(last.totalMin),
+    firstWakings: first.wakingCount,
+    lastWakings: last.wakingCount,
+  });
+
+  return (
+    <Card
+      testID="training-chart"
+      accessible
+      role="img"
+      aria-label={description}
+      style={styles.card}
+    >
+      <ChartTitle
+        title={t('sleepTraining.chart.total')}
+        unit={t('sleepTraining.chart.totalUnit')}
+        lastValue={formatDuration(last.totalMin)}
+      />
+      <NightBars
+        values={slots.map(({ metrics }) => metrics && metrics.totalMin / 60)}
+        tone="sleep"
+        width={width}
+        height={112}
+        sectionCount={4}
+      />
+      <ChartTitle
+        title={t('sleepTraining.chart.wakings')}
+        lastValue={t('sleepTraining.chart.wakingValue', { value: last.wakingCount })}
+      />
+      <NightBars
+        values={slots.map(({ metrics }) => metrics && metrics.wakingCount)}
+        tone="bottle"
+        width={width}
+        height={56}
+        sectionCount={2}
+      />
+      <View style={[styles.row, styles.dateAxis]}>
+        {[slots[0], slots.at(-1)].map(({ date }) => (
+          <AppText key={date} size="caption" color="textMuted">
+            {formatDate(date, 'short')}
+          </AppText>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, overflow: 'hidden' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  dateAxis: { paddingLeft: Y_AXIS_WIDTH },
+});

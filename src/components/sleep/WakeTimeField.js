@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { findEndError } from '../../utils/timeValidation';
+import DateTimeField from '../forms/DateTimeField';
+
+/** A required `endAt` that follows the form's `startAt`. `validate` adds a rule. */
+export default function WakeTimeField({ control, validate = () => true }) {
+  const { t } = useTranslation();
+  const label = t('care.fields.endAt');
+
+  function validateEnd(endAt, formValues) {
+    if (endAt === null) {
+      return t('form.choose', { label });
+    }
+    if (formValues.startAt === null) {
+      return true;
+    }
+    const errorKey =
+      endAt === formValues.startAt ? 'endBeforeStart' : findEndError(formValues.startAt, endAt);
+    return errorKey ? t(`form.${errorKey}`) : validate(endAt, formValues);
+  }
+
+  return (
+    <DateTimeField
+      control={control}
+      name="endAt"
+      label={label}
+      emptyText={t('sleepEnd.pickTime')}
+      validate={validateEnd}
+    />
+  );
+}

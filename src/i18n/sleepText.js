@@ -1,0 +1,36 @@
+import { formatDate, formatDuration, formatTime, joinDetails } from './formatters';
+import i18next from '.';
+
+/** Formats two dates, and names a shared year once. */
+export function formatDateSpan(firstDate, lastDate) {
+  const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+  return i18next.t(isSameYear ? 'sleepTraining.dateSpan' : 'sleepTraining.span', {
+    start: formatDate(firstDate),
+    end: formatDate(lastDate),
+    shortStart: formatDate(firstDate, 'short'),
+    shortEnd: formatDate(lastDate, 'short'),
+  });
+}
+
+export function formatSleepTimes({ startAt, endAt }) {
+  const end = endAt === null ? '' : formatTime(endAt);
+  return i18next.t('sleepTraining.span', { start: formatTime(startAt), end }).trim();
+}
+
+export function describePlanDates({ startDate, endDate }) {
+  return endDate === null
+    ? i18next.t('sleepTraining.since', { date: formatDate(startDate) })
+    : formatDateSpan(startDate, endDate);
+}
+
+export function describeNightMetrics({ wakingCount, longestMin, settleMin }) {
+  return joinDetails([
+    wakingCount === 0
+      ? i18next.t('sleepTraining.noWakings')
+      : i18next.t('care.wakings', { count: wakingCount }),
+    wakingCount > 0 &&
+      longestMin !== null &&
+      i18next.t('sleepTraining.longest', { duration: formatDuration(longestMin) }),
+    settleMin !== null && i18next.t('care.settledIn', { duration: formatDuration(settleMin) }),
+  ]);
+}
