@@ -98,7 +98,7 @@ defineScreenshots('sleep-first-use', async ({ openHome, capture, translate, now 
   await capture(page, 'one-night');
 });
 
-defineScreenshots('sleep-long-plan', async ({ openHome, capture, now }) => {
+defineScreenshots('sleep-long-plan', async ({ openHome, capture, translate, now }) => {
   const startDate = addDaysToDate(toDateString(now), -95);
   const family = await seedTestFamily({
     now,
@@ -121,6 +121,8 @@ defineScreenshots('sleep-long-plan', async ({ openHome, capture, now }) => {
   });
   const page = await openHome(family.mioId);
   await openRoute(page, 'SleepTraining');
-  await page.getByTestId('training-chart').waitFor();
+  await capture(page, 'downloading');
+  await page.getByText(translate('sync.historyGap')).waitFor({ state: 'hidden' });
+  await scrollTo(page.getByTestId('training-chart'));
   await capture(page, 'chart');
 });

@@ -23,14 +23,11 @@ export function describePlanDates({ startDate, endDate }) {
     : formatDateSpan(startDate, endDate);
 }
 
-export function describeNightMetrics({ wakingCount, longestMin, settleMin }) {
+export function describeNightMetrics({ wakingCount, settleMin }) {
   return joinDetails([
     wakingCount === 0
       ? i18next.t('sleepTraining.noWakings')
       : i18next.t('care.wakings', { count: wakingCount }),
-    wakingCount > 0 &&
-      longestMin !== null &&
-      i18next.t('sleepTraining.longest', { duration: formatDuration(longestMin) }),
     settleMin !== null && i18next.t('care.settledIn', { duration: formatDuration(settleMin) }),
   ]);
 }

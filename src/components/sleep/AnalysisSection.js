@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { countMissingNights } from '../../../functions/src/domain/sleepAnalysis';
+import {
+  countMissingNights,
+  MIN_ANALYSIS_NIGHT_COUNT,
+} from '../../../functions/src/domain/sleepAnalysis';
 import { describeSummary } from '../../../functions/src/domain/sleepAnalysisText';
 import { useToday } from '../../hooks/useClock';
 import { useSleepAnalyses } from '../../hooks/useSleepPlans';
 import { formatDateTime, joinDetails } from '../../i18n/formatters';
 import { getErrorMessage } from '../../services/errorService';
+import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
@@ -51,6 +55,14 @@ export default function AnalysisSection({ plan, nights }) {
         isLoading={isLoading}
         onPress={requestAnalysis}
       />
+      {missingCount > 0 && (
+        <AppText size="small" color="textMuted" isCentered>
+          {t('sleepTraining.analysis.progress', {
+            nightCount: MIN_ANALYSIS_NIGHT_COUNT - missingCount,
+            minCount: MIN_ANALYSIS_NIGHT_COUNT,
+          })}
+        </AppText>
+      )}
       {error && (
         <Banner
           tone="danger"

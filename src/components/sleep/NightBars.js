@@ -9,7 +9,7 @@ const BAR_WIDTH_RATIO = 0.62;
 const MAX_BAR_RADIUS = 5;
 
 /** One bar for each of `values` in `width` points. A null leaves a gap, and a zero shows a mark. */
-export default function NightBars({ values, tone, width, height, sectionCount }) {
+export default function NightBars({ values, color, width, height, sectionCount }) {
   const { colors } = useTheme();
   const plotWidth = width - Y_AXIS_WIDTH;
   const slotWidth = plotWidth / values.length;
@@ -33,7 +33,7 @@ export default function NightBars({ values, tone, width, height, sectionCount })
         endSpacing={0}
         barBorderTopLeftRadius={barRadius}
         barBorderTopRightRadius={barRadius}
-        frontColor={colors[tone]}
+        frontColor={colors[color]}
         maxValue={maxValue}
         noOfSections={sectionCount}
         rulesType="solid"
@@ -43,6 +43,7 @@ export default function NightBars({ values, tone, width, height, sectionCount })
         yAxisThickness={0}
         yAxisLabelWidth={Y_AXIS_WIDTH}
         yAxisTextStyle={{ color: colors.textMuted, fontSize: FONT_SIZES.caption }}
+        formatYLabel={(label) => String(Math.round(Number(label)))}
         disableScroll
         disablePress
       />
@@ -51,5 +52,5 @@ export default function NightBars({ values, tone, width, height, sectionCount })
 }
 
 const styles = StyleSheet.create({
-  chart: { marginTop: SPACING.xs },
+  chart: { marginVertical: SPACING.xs },
 });

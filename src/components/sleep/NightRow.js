@@ -25,13 +25,9 @@ export default function NightRow({ plan, night: { date, sleeps, metrics } }) {
       testID="training-night-row"
       icon={CARE_TYPES.sleep.icon}
       tone={CARE_TYPES.sleep.tone}
-      title={joinDetails([
-        formatDate(date, 'weekday'),
-        metrics && formatDuration(metrics.totalMin),
-      ])}
+      title={joinDetails([formatDate(date, 'short'), metrics && formatDuration(metrics.totalMin)])}
       detail={metrics ? describeNightMetrics(metrics) : t('sleepTraining.nightInProgress')}
       syncStatus={sleeps.find(({ syncStatus }) => syncStatus)?.syncStatus}
-      hasChevron
       onPress={handlePress}
     />
   );

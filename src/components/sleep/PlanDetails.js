@@ -48,6 +48,10 @@ export default function PlanDetails({ plan }) {
   const currentNightDate = useClock(getCurrentNightDate);
   const finishedNights = filterFinishedNights(nights);
   const isPastLimit = (plan.endDate ?? currentNightDate) > getLastPlanDate(plan);
+  const addAction = {
+    label: t('sleepTraining.nightForm.addTitle'),
+    onPress: () => navigation.navigate('TrainingNightForm', { planId: plan.id }),
+  };
 
   if (!isLoaded) {
     return (
@@ -76,16 +80,11 @@ export default function PlanDetails({ plan }) {
           tone="sleep"
           title={t('sleepTraining.noNightsTitle')}
           message={t('sleepTraining.noNightsMessage')}
+          action={nights.length === 0 && { ...addAction, icon: 'plus', variant: 'pill' }}
         />
       )}
       <AnalysisSection plan={plan} nights={nights} />
-      <SectionHeader
-        title={t('sleepTraining.nights')}
-        action={{
-          label: t('sleepTraining.nightForm.addTitle'),
-          onPress: () => navigation.navigate('TrainingNightForm', { planId: plan.id }),
-        }}
-      />
+      {nights.length > 0 && <SectionHeader title={t('sleepTraining.nights')} action={addAction} />}
       <ExpandableRows
         items={[...nights].reverse()}
         initialCount={5}

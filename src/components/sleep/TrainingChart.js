@@ -8,6 +8,7 @@ import Card from '../common/Card';
 import NightBars, { Y_AXIS_WIDTH } from './NightBars';
 
 const MIN_SLOT_COUNT = 7;
+const MAX_LABELLED_SLOT_COUNT = 14;
 const HORIZONTAL_PADDING = 2 * (CONTENT_STYLE.paddingHorizontal + SPACING.lg);
 
 function ChartTitle({ title, unit, lastValue }) {
@@ -21,6 +22,27 @@ function ChartTitle({ title, unit, lastValue }) {
       <AppText size="small" color="textMuted" isTabular>
         {t('sleepTraining.chart.latest', { value: lastValue })}
       </AppText>
+    </View>
+  );
+}
+
+/** Labels each bar with its day of the month while they fit, and otherwise only the two ends. */
+function DateAxis({ dates }) {
+  const isEachLabelled = dates.length <= MAX_LABELLED_SLOT_COUNT;
+  return (
+    <View style={styles.dateAxis}>
+      {(isEachLabelled ? dates : [dates[0], dates.at(-1)]).map((date) => (
+        <AppText
+          key={date}
+          size="caption"
+          color="textMuted"
+          isCentered
+          maxFontSizeMultiplier={1.2}
+          style={isEachLabelled && styles.dayLabel}
+        >
+          {isEachLabelled ? Number(date.slice(-2)) : formatDate(date, 'short')}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -53,7 +75,7 @@ export default function TrainingChart({ nights }) {
       />
       <NightBars
         values={slots.map(({ metrics }) => metrics && metrics.totalMin / 60)}
-        tone="sleep"
+        color="sleep"
         width={width}
         height={112}
         sectionCount={4}
@@ -64,18 +86,12 @@ export default function TrainingChart({ nights }) {
       />
       <NightBars
         values={slots.map(({ metrics }) => metrics && metrics.wakingCount)}
-        tone="bottle"
+        color="textMuted"
         width={width}
         height={56}
         sectionCount={2}
       />
-      <View style={[styles.row, styles.dateAxis]}>
-        {[slots[0], slots.at(-1)].map(({ date }) => (
-          <AppText key={date} size="caption" color="textMuted">
-            {formatDate(date, 'short')}
-          </AppText>
-        ))}
-      </View>
+      <DateAxis dates={slots.map(({ date }) => date)} />
     </Card>
   );
 }
@@ -89,5 +105,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  dateAxis: { paddingLeft: Y_AXIS_WIDTH },
+  dateAxis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.xs,
+    paddingLeft: Y_AXIS_WIDTH,
+  },
+  dayLabel: { flex: 1 },
 });

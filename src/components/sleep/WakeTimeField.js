@@ -5,11 +5,10 @@ import DateTimeField from '../forms/DateTimeField';
 /** A required `endAt` that follows the form's `startAt`. `validate` adds a rule. */
 export default function WakeTimeField({ control, validate = () => true }) {
   const { t } = useTranslation();
-  const label = t('care.fields.endAt');
 
   function validateEnd(endAt, formValues) {
     if (endAt === null) {
-      return t('form.choose', { label });
+      return t('sleepEnd.required');
     }
     if (formValues.startAt === null) {
       return true;
@@ -23,7 +22,7 @@ export default function WakeTimeField({ control, validate = () => true }) {
     <DateTimeField
       control={control}
       name="endAt"
-      label={label}
+      label={t('care.fields.endAt')}
       emptyText={t('sleepEnd.pickTime')}
       validate={validateEnd}
     />
