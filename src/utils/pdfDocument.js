@@ -1,7 +1,10 @@
 import { PALETTES } from '../constants/theme';
 import { html } from './html';
 
-/** Returns an A4 HTML document for `sharePdf`. `style` and `body` are `html` templates. */
+/**
+ * Returns an A4 HTML document for `sharePdf`. `style` and `body` are `html` templates. The body's
+ * minimum width makes iOS, whose layout area is narrower, scale to the same 181 × 267 mm as Android.
+ */
 export function createPdfDocument({ language, title, style, body }) {
   return String(
     html`<!doctype html>
@@ -21,7 +24,9 @@ export function createPdfDocument({ language, title, style, body }) {
               print-color-adjust: exact;
             }
             body {
+              min-width: 181mm;
               margin: 0;
+              -webkit-text-size-adjust: 100%;
               color: ${PALETTES.light.text};
               font-family: -apple-system, Roboto, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;
               overflow-wrap: anywhere;

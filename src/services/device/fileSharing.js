@@ -1,11 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
-/** iOS ignores the CSS page margin, so it gets the same 14 mm as an option. */
+/** iOS takes the 14 mm margin as an option. A CSS margin would only distort its layout area. */
 const PAGE_MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+const ZERO_MARGIN_STYLE = '<style>@page { margin: 0; }</style>';
+
+/** Android's WebView loads the HTML as a base64 data URL, which is limited to 20 MiB. */
+const MAX_ANDROID_HTML_BYTES = 15_400_000;
 
 const getExportDirectory = () => new Directory(Paths.cache, 'exports');
 
@@ -23,16 +28,25 @@ function prepareExportFile(fileName) {
   return new File(getExportDirectory(), fileName);
 }
 
+function getPrintOptions(html) {
+  if (Platform.OS === 'ios') {
+    return { html: html + ZERO_MARGIN_STYLE, margins: PAGE_MARGINS_POINTS };
+  }
+  const byteCount = new TextEncoder().encode(html).length;
+  if (byteCount > MAX_ANDROID_HTML_BYTES) {
+    const error = new Error(`html has ${byteCount} bytes; the limit is ${MAX_ANDROID_HTML_BYTES}.`);
+    throw Object.assign(error, { details: { reason: 'documentTooLarge' } });
+  }
+  // Without textZoom, the WebView applies the system font scale to the pages.
+  return { html, textZoom: 100 };
+}
+
 export const fileSharing = {
   clearExports,
 
   /** Prints `html` to an A4 PDF and opens the share sheet. */
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({
-      html,
-      ...A4_SIZE_POINTS,
-      margins: PAGE_MARGINS_POINTS,
-    });
+    const { uri } = await printToFileAsync({ ...A4_SIZE_POINTS, ...getPrintOptions(html) });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

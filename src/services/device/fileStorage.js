@@ -7,7 +7,13 @@ export const fileStorage = {
   async writeBase64(path, base64) {
     const file = getFile(path);
     file.create({ intermediates: true, overwrite: true });
-    file.write(base64, { encoding: 'base64' });
+    try {
+      file.write(base64, { encoding: 'base64' });
+    } catch (error) {
+      // A truncated file would be read as a complete one.
+      file.delete();
+      throw error;
+    }
   },
 
   /** Resolves to null when the file does not exist. */
@@ -22,11 +28,15 @@ export const fileStorage = {
     return file.exists ? file.uri : null;
   },
 
-  /** Removes a file, or a directory with its contents. */
+  /**
+   * Removes a file, or a directory with its contents. `path` can also be the URI of a temporary
+   * file that a native module created in the cache directory.
+   */
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    const uri = path.startsWith(Paths.cache.uri) ? path : Paths.join(Paths.document, path);
+    const { exists, isDirectory } = Paths.info(uri);
     if (exists) {
-      (isDirectory ? new Directory(Paths.document, path) : getFile(path)).delete();
+      (isDirectory ? new Directory(uri) : new File(uri)).delete();
     }
   },
 };
