@@ -1,0 +1,111 @@
+import i18next from 'i18next';
+import { CARE_TYPES } from '../../constants/careTypes';
+import { formatDate, formatDuration, formatNumber, joinDetails } from '../../i18n/formatters';
+import { formatAgeInMonth } from '../../i18n/memoryText';
+import { html } from '../../utils/html';
+import { getFirstDate } from '../../utils/memoryMonths';
+import { renderAvatar, renderTile } from './bookGraphics';
+
+const translate = (key, values) => i18next.t(`memoryBook.${key}`, values);
+
+/** Translates a plural text whose `{{amount}}` is `count` with thousands separators. */
+export const translateCount = (key, count) =>
+  translate(key, { count, amount: formatNumber(count) });
+
+export const formatHours = (minutes) =>
+  minutes < 600
+    ? formatDuration(minutes)
+    : i18next.t('format.hours', { hours: formatNumber(Math.round(minutes / 60)) });
+
+/** The icon, tone and label of each care figure. */
+export const getCareAppearance = (type) => ({
+  icon: CARE_TYPES[type].icon,
+  tone: CARE_TYPES[type].tone,
+  label: translate(`care.${type}`),
+});
+
+function renderMeasurement(label, measurement, unit) {
+  if (!measurement) {
+    return null;
+  }
+  const { value, change } = measurement;
+  const formatQuantity = (amount) => i18next.t('format.quantity', { amount, unit });
+  const sign = ['−', '±', '+'][Math.sign(change) + 1];
+  return html`<div class="measurement">
+    <div class="detail">${label}</div>
+    <div class="value">${formatQuantity(value)}</div>
+    <div class="change">${change !== null && formatQuantity(sign + Math.abs(change))}</div>
+  </div>`;
+}
+
+function listCareTiles({ totals, dayCount }) {
+  const { counts, feedCount, bottleMl, sleepMinutes } = totals;
+  const formatDailyCount = (count) => {
+    const average = count / dayCount;
+    const amount = Number(average < 1 ? average.toPrecision(1) : average.toFixed(1));
+    return translate('countPerDay', { amount });
+  };
+  const createCountTile = (type, count, details = [translateCount('countInAll', count)]) =>
+    count > 0 && { ...getCareAppearance(type), value: formatDailyCount(count), details };
+  const bottleVolume = i18next.t('format.millilitres', { amount: formatNumber(bottleMl) });
+
+  return [
+    createCountTile('bottle', feedCount, [
+      counts.breast > 0 && translateCount('breastfeeds', counts.breast),
+      counts.bottle > 0 &&
+        joinDetails([translateCount('bottles', counts.bottle), bottleMl > 0 && bottleVolume]),
+    ]),
+    createCountTile('food', counts.food),
+    sleepMinutes > 0 && {
+      ...getCareAppearance('sleep'),
+      value: formatDuration(sleepMinutes / dayCount),
+      details: [
+        translate('dailyAverage'),
+        translate('durationInAll', { duration: formatHours(sleepMinutes) }),
+      ],
+    },
+    createCountTile('diaper', counts.diaper),
+  ].filter(Boolean);
+}
+
+/** Lists the parents in the order in which they joined, never by their minutes. */
+function renderWorkload(minutesByParent, { members, getParent }) {
+  const getMinutes = (uid) => minutesByParent[uid] ?? 0;
+  const uids = [...new Set([...members.map(({ id }) => id), ...Object.keys(minutesByParent)])];
+  const creditedUids = uids.filter((uid) => getMinutes(uid) > 0);
+  if (creditedUids.length === 0) {
+    return null;
+  }
+  const renderParent = (uid) =>
+    html`<span class="parent">
+      ${renderAvatar(getParent(uid))}<span class="name">${getParent(uid).name}</span>
+      <b>${formatHours(getMinutes(uid))}</b>
+    </span>`;
+  const renderSegment = (uid) =>
+    html`<span style="flex: ${getMinutes(uid)}; background: ${getParent(uid).color}"></span>`;
+
+  return html`<div class="workload">
+    <div class="parents">
+      <span class="title">${translate('workload')}</span>${creditedUids.map(renderParent)}
+    </div>
+    <div class="bar">${creditedUids.map(renderSegment)}</div>
+  </div>`;
+}
+
+/** The opening of a month: its name, the child's age and growth, the care and who gave it. */
+export function renderSummary({ chapter }, context) {
+  const { month, weight, height, hasCare, minutesByParent, isComplete } = chapter;
+  const firstDate = getFirstDate(month);
+
+  return html`<header>
+      <div class="heading">
+        <div class="eyebrow">${formatDate(firstDate, 'month')}</div>
+        <h2>${formatAgeInMonth(context.child.birthDate, month, context.today)}</h2>
+      </div>
+      ${renderMeasurement(translate('weight'), weight, 'kg')}
+      ${renderMeasurement(translate('height'), height, 'cm')}
+    </header>
+    ${hasCare && html`<div class="tiles">${listCareTiles(chapter).map(renderTile)}</div>`}
+    ${renderWorkload(minutesByParent, context)}
+    ${!isComplete && html`<div class="notice">${translate('incompleteMonth')}</div>`}`;
+}
