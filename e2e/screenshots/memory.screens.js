@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { waitUntilBackfilled } from '../../benchmarks/support/fixtures';
 import { drawMemoryPhoto } from '../../dev/seed/drawMemoryPhoto';
 import { seedTestFamily } from '../../test/support/seedTestFamily';
 import { getButton, openRoute, setOffline } from '../support/actions';
@@ -6,9 +7,12 @@ import { choosePhoto, getMemoryCards } from '../support/memoryPhotos';
 import { captureSharedFile, printToPdf } from '../support/pdf';
 import { defineScreenshots, SCREENSHOT_DIRECTORY } from './capture';
 
+const waitForPhoto = (scope) => scope.locator('img').first().waitFor({ state: 'attached' });
+
 async function captureEmptyStates({ openHome, capture, translate, now }) {
   const family = await seedTestFamily({ now });
   const page = await openHome(family.mioId);
+  await waitUntilBackfilled(page);
   await openRoute(page, 'Memories');
   await capture(page, 'empty');
   await getButton(page, translate('memoryBook.title')).click();
@@ -47,13 +51,16 @@ defineScreenshots('memory', async (tools) => {
   const family = await seedGeneratedFamily({ dayCount: 70 });
   const page = await openHome(family.parentIds[0]);
   const press = (key) => getButton(page, translate(key)).last().click();
+  await waitUntilBackfilled(page);
   await openRoute(page, 'Memories');
+  await waitForPhoto(getMemoryCards(page));
   await capture(page, 'timeline');
 
   const partnerMemory = family.documents.memories.find(
     ({ createdBy, photoUri }) => photoUri && createdBy === family.parentIds[1],
   );
   await openRoute(page, 'Memory', { memoryId: partnerMemory.id });
+  await waitForPhoto(page.getByRole('dialog'));
   await capture(page, 'partner');
   await press('common.close');
 

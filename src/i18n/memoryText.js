@@ -12,10 +12,16 @@ export function formatMonthRange({ firstMonth, lastMonth }) {
   return from === to ? from : i18next.t('memoryBook.range', { from, to });
 }
 
+/** In Japanese, an age in days would otherwise read as a date. */
+function describeAge(birthDate, date) {
+  const key = getAge(birthDate, date).months < 12 ? 'memories.infantAge' : 'memories.childAge';
+  return i18next.t(key, { age: formatAge(birthDate, date) });
+}
+
 /** Formats the child's age on the date of a memory, which can precede the birth. */
 export function formatAgeOnDate(birthDate, date) {
   if (date > birthDate) {
-    return formatAge(birthDate, date);
+    return describeAge(birthDate, date);
   }
   return i18next.t(date === birthDate ? 'memories.dayOfBirth' : 'memories.beforeBirth');
 }
@@ -29,5 +35,5 @@ export function formatAgeInMonth(birthDate, month, today) {
   const { months } = getAge(birthDate, date);
   return months === 0
     ? i18next.t('memories.newborn')
-    : formatAge(birthDate, addMonthsToDate(birthDate, months));
+    : describeAge(birthDate, addMonthsToDate(birthDate, months));
 }

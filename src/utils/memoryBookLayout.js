@@ -19,11 +19,11 @@ const SUMMARY_HEIGHTS = { heading: 31, care: 35, parents: 17, notice: 9 };
 const THANKS_HEADING_HEIGHT = 12;
 /** The kind above a text and the date below it. */
 const CAPTION_LINES_HEIGHT = 14;
-const PHOTO_FRAME_HEIGHT = 5;
-const MIN_PHOTO_HEIGHT = 62;
+const PHOTO_FRAME_HEIGHT = 8;
+const MIN_PHOTO_HEIGHT = 66;
 const MAX_PHOTO_HEIGHT = 170;
 const SIDE_CAPTION_WIDTH = 58;
-const MAX_SHORT_TEXT_EMS = 36;
+const MAX_SHORT_TEXT_EMS = 40;
 const MAX_PAIRED_CARD_HEIGHT = 60;
 
 const sumHeights = (blocks) => blocks.reduce((total, { height }) => total + height + BLOCK_GAP, 0);
@@ -113,31 +113,36 @@ function createSummaryBlock({ hasCare, minutesByParent, isComplete }) {
   return { type: 'summary', height };
 }
 
-function fillPages(blocks, capacity) {
-  const pages = [[]];
-  for (const block of blocks) {
-    if (pages.at(-1).length > 0 && sumHeights([...pages.at(-1), block]) > capacity) {
-      pages.push([]);
-    }
-    pages.at(-1).push(block);
-  }
-  return pages;
+const isPhotoBlock = ({ type }) => type === 'photo';
+
+/** Every page costs more than any spare height, which costs least where photos can grow into it. */
+function getPageCost(blocks) {
+  const spareFraction = 1 - sumHeights(blocks) / CONTENT_HEIGHT;
+  return 10 + spareFraction ** 2 * (blocks.some(isPhotoBlock) ? 1 : 4);
 }
 
-/** Uses the fewest pages, and fills them evenly so that the last one is not nearly empty. */
+/** Chooses the page breaks with the lowest total cost, by dynamic programming over prefixes. */
 function splitIntoPages(blocks) {
-  const pageCount = fillPages(blocks, CONTENT_HEIGHT).length;
-  let capacity = Math.min(CONTENT_HEIGHT, Math.floor(sumHeights(blocks) / pageCount));
-  while (fillPages(blocks, capacity).length > pageCount) {
-    capacity += 1;
+  const solutions = [{ cost: 0, pages: [] }];
+  for (let end = 1; end <= blocks.length; end += 1) {
+    for (let start = end - 1; start >= 0; start -= 1) {
+      const page = blocks.slice(start, end);
+      if (page.length > 1 && sumHeights(page) > CONTENT_HEIGHT) {
+        break;
+      }
+      const cost = solutions[start].cost + getPageCost(page);
+      if (cost < (solutions[end]?.cost ?? Infinity)) {
+        solutions[end] = { cost, pages: [...solutions[start].pages, page] };
+      }
+    }
   }
-  return fillPages(blocks, capacity);
+  return solutions.at(-1).pages;
 }
 
 /** Returns the largest `{ width, height }` with the proportions of `photo`, which is not cropped. */
 export function fitPhoto(photo, maxWidth, maxHeight) {
   const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
-  return { width: Math.floor(photo.width * scale), height: Math.floor(photo.height * scale) };
+  return { width: photo.width * scale, height: photo.height * scale };
 }
 
 /** Puts the caption below the photo instead of beside it when that makes the photo larger. */
@@ -149,8 +154,6 @@ function sizePhotoBlock(block, height) {
   const isStacked = !block.canBeBeside || stackedSize.width > besideSize.width;
   return { ...block, height, isStacked, size: isStacked ? stackedSize : besideSize };
 }
-
-const isPhotoBlock = ({ type }) => type === 'photo';
 
 function enlargePhotos(blocks) {
   const spareHeight = Math.max(0, CONTENT_HEIGHT - sumHeights(blocks));

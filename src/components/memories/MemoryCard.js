@@ -32,15 +32,14 @@ function MemoryCard({ memory, birthDate }) {
       <View style={styles.row}>
         <IconCircle {...MEMORY_KINDS[kind]} />
         <View style={styles.texts}>
+          <AppText size="caption" weight="bold" color={MEMORY_KINDS[kind].tone}>
+            {t(`memories.kinds.${kind}`)}
+          </AppText>
           <AppText weight="semibold" numberOfLines={4}>
             {memory.text}
           </AppText>
           <AppText size="small" color="textMuted">
-            {joinDetails([
-              t(`memories.kinds.${kind}`),
-              formatDate(date, 'short'),
-              formatAgeOnDate(birthDate, date),
-            ])}
+            {joinDetails([formatDate(date, 'short'), formatAgeOnDate(birthDate, date)])}
           </AppText>
           <SyncMark syncStatus={memory.syncStatus} />
         </View>

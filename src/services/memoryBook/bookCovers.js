@@ -11,13 +11,16 @@ const COVER_PHOTO_MM = { width: 136, height: 122 };
 const MAX_LARGE_NAME_LENGTH = 7;
 const LETTER_LINE_COUNT = 10;
 
-const translate = (key, values) => i18next.t(`memoryBook.${key}`, values);
-
-function formatParentNames(members) {
-  return members.map(({ displayName }) => displayName).join(translate('nameSeparator'));
+/** Empty months are left out, so the printed period can be shorter than the chosen range. */
+function formatPeriod(chapters) {
+  return formatMonthRange({ firstMonth: chapters[0].month, lastMonth: chapters.at(-1).month });
 }
 
-export function renderFrontCover({ child, range, coverPhoto, members }) {
+function formatParentNames(members) {
+  return members.map(({ displayName }) => displayName).join(i18next.t('memoryBook.nameSeparator'));
+}
+
+export function renderFrontCover({ child, chapters, coverPhoto, members }) {
   const picture = coverPhoto
     ? renderPhoto(coverPhoto, fitPhoto(coverPhoto, COVER_PHOTO_MM.width, COVER_PHOTO_MM.height))
     : html`<div class="emblem">${renderSprout()}</div>`;
@@ -25,15 +28,15 @@ export function renderFrontCover({ child, range, coverPhoto, members }) {
   return html`<section class="page cover" style="${getToneStyle('primary')}">
     <div class="border">
       <div>
-        <div class="eyebrow">${translate('coverTitle')}</div>
+        <div class="eyebrow">${i18next.t('memoryBook.coverTitle')}</div>
         <h1 class="${child.name.length > MAX_LARGE_NAME_LENGTH && 'long-name'}">${child.name}</h1>
-        <div class="period">${formatMonthRange(range)}</div>
+        <div class="period">${formatPeriod(chapters)}</div>
       </div>
       ${picture}
       <div class="dedication">
         ${coverPhoto && renderSprout()}
-        <div>${translate('born', { date: formatDate(child.birthDate, 'long') })}</div>
-        <div>${translate('withLove', { names: formatParentNames(members) })}</div>
+        <div>${i18next.t('memoryBook.born', { date: formatDate(child.birthDate, 'long') })}</div>
+        <div>${i18next.t('memoryBook.withLove', { names: formatParentNames(members) })}</div>
       </div>
     </div>
   </section>`;
@@ -55,7 +58,7 @@ function listTotalTiles(chapters) {
       sum(({ memories }) => memories.length),
     ],
     [
-      { ...thanksAppearance, label: translate('thankYouLabel') },
+      { ...thanksAppearance, label: i18next.t('memoryBook.thankYouLabel') },
       sum(({ thankYouCount }) => thankYouCount),
     ],
   ]
@@ -67,20 +70,22 @@ function listTotalTiles(chapters) {
 }
 
 /** The totals of the whole book, and ruled lines for a letter by hand. */
-export function renderClosingPage({ child, range, chapters, members, isHistoryComplete }) {
+export function renderClosingPage({ child, chapters, members, isHistoryComplete }) {
   const lines = Array.from({ length: LETTER_LINE_COUNT }, () => html`<div class="rule"></div>`);
 
   return html`<section class="page closing" style="${getToneStyle('primary')}">
     <div>
-      <div class="eyebrow">${formatMonthRange(range)}</div>
-      <h2>${translate('closingTitle')}</h2>
+      <div class="eyebrow">${formatPeriod(chapters)}</div>
+      <h2>${i18next.t('memoryBook.closingTitle')}</h2>
       <div class="tiles">${listTotalTiles(chapters).map(renderTile)}</div>
-      ${!isHistoryComplete && html`<div class="notice">${translate('incompleteMonth')}</div>`}
+      ${!isHistoryComplete && html`<div class="notice">${i18next.t('memoryBook.incompleteMonth')}</div>`}
     </div>
     <div class="letter">
-      <p class="short">${translate('letterOpening', { name: child.name })}</p>
+      <p class="short">${i18next.t('memoryBook.letterOpening', { name: child.name })}</p>
       ${lines}
-      <p class="long signature">${translate('withLove', { names: formatParentNames(members) })}</p>
+      <p class="long signature">
+        ${i18next.t('memoryBook.withLove', { names: formatParentNames(members) })}
+      </p>
     </div>
     <div class="colophon">${renderSprout()}${i18next.t('common.appName')}</div>
   </section>`;

@@ -32,8 +32,9 @@ export function renderMemoryCards({ items }, context) {
   const missingPhotoNotice = html`<div class="notice">
     ${i18next.t('memoryBook.photoMissing')}
   </div>`;
+  const isQuote = items.length === 1 && getTextStyleName(items[0].text) === 'short';
   const renderCard = (memory) =>
-    html`<div class="card" style="${getKindStyle(memory)}">
+    html`<div class="card ${isQuote && 'quote'}" style="${getKindStyle(memory)}">
       ${renderCaption(memory, context)} ${memory.photoUri && missingPhotoNotice}
     </div>`;
   return html`<div class="cards">${items.map(renderCard)}</div>`;
@@ -51,7 +52,7 @@ export function renderThanks({ items, hasHeading, chapter }, { getParent }) {
     </div>`;
   }
   const heading = html`<h3>
-    ${renderIcon('heart')}${translateCount('thankYous', chapter.thankYouCount)}
+    ${renderIcon('heart')}${translateCount('memoryBook.thankYous', chapter.thankYouCount)}
   </h3>`;
 
   return html`<div style="${getToneStyle('breast')}">

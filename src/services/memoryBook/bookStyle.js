@@ -24,12 +24,13 @@ export const BOOK_STYLE = html`<style>
   h1, h2, h3, p, .value, .period, .dedication { font-family: var(--serif); }
   h2 { font-size: 11mm; line-height: 15mm; }
   p { white-space: pre-line; }
+  .short, h1 { text-wrap: balance; word-break: auto-phrase; }
   .short { font-size: ${short.fontSize}mm; line-height: ${short.lineHeight}mm; }
   .long { font-size: ${long.fontSize}mm; line-height: ${long.lineHeight}mm; }
   .eyebrow { color: var(--tone); font-size: 3.6mm; font-weight: 600; letter-spacing: 0.06em; }
   .label { display: flex; align-items: center; gap: 1.5mm; color: var(--tone); font-weight: 600; }
   .detail, .byline, .notice, footer { color: ${textMuted}; }
-  .notice { margin-top: 3mm; font-style: italic; }
+  .notice { margin-top: 3mm; font-size: 2.8mm; }
   .name { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   .definitions { position: absolute; width: 0; height: 0; }
   .icon { flex: none; width: 4.2mm; height: 4.2mm; fill: var(--tone); }
@@ -72,11 +73,11 @@ export const BOOK_STYLE = html`<style>
   figure .print::before { content: ''; position: absolute; top: -2.5mm; left: calc(50% - 11mm); }
   figure .print::before { width: 22mm; height: 6mm; background: var(--tint); transform: rotate(3deg); }
   figure { display: flex; align-items: center; justify-content: center; gap: ${COLUMN_GAP}mm; }
-  figure { width: 100%; break-inside: avoid; }
+  figure { width: 100%; padding-top: 3mm; break-inside: avoid; }
   figure p, .card p { margin: 1.5mm 0 2mm; }
   .beside figcaption { flex: 0 1 72mm; }
-  .block:nth-child(odd) .beside { flex-direction: row-reverse; }
-  .block:nth-child(odd) .print { transform: rotate(1deg); }
+  .photo:nth-child(even of .photo) .beside { flex-direction: row-reverse; }
+  .photo:nth-child(even of .photo) .print { transform: rotate(1deg); }
   .stacked { flex-direction: column; gap: 5mm; }
   .stacked figcaption { display: flex; flex-direction: column; align-items: center; }
 
@@ -84,8 +85,12 @@ export const BOOK_STYLE = html`<style>
   .card { display: flex; flex: 1; flex-direction: column; padding: ${CARD_PADDING}mm; }
   .card { border-radius: 3.5mm; background: var(--tint); }
   .card p { flex-grow: 1; }
-  .note { padding-block: 3.5mm; border: 0.3mm solid var(--tint); background: none; }
+  .card.quote { align-items: center; background: none; text-align: center; }
+  .quote .label::before, .quote .label::after { content: ''; width: 24mm; margin: 0 2mm; }
+  .quote .label::before, .quote .label::after { border-top: 0.25mm solid var(--tone); }
+  .note { padding-block: 3.5mm; }
   .note p { margin-top: 0; }
+  .thanks .cards { gap: 4mm; }
   .thanks + .thanks { margin-top: -3mm; }
   h3 { display: flex; align-items: center; gap: 2mm; margin-bottom: 3mm; }
   h3 { font-size: 4.6mm; line-height: 8mm; }
@@ -103,13 +108,14 @@ export const BOOK_STYLE = html`<style>
   .emblem .sprout { display: block; width: 56mm; height: 56mm; }
   .dedication { color: ${textMuted}; font-size: 4mm; line-height: 7mm; }
 
-  .closing { justify-content: space-between; gap: 6mm; text-align: center; }
+  .closing { gap: 9mm; text-align: center; }
   .closing .tiles { flex-wrap: wrap; justify-content: center; }
   .closing .tile { flex: 0 0 58mm; padding: 5mm; }
   .closing .label { justify-content: center; }
   .closing .value { font-size: 8mm; line-height: 11mm; }
   .letter { padding: 9mm 12mm; border: 0.3mm solid var(--tone); border-radius: 2mm; text-align: left; }
-  .rule { height: 11mm; border-bottom: 0.25mm solid ${border}; }
+  .letter { display: flex; flex: 1; flex-direction: column; }
+  .rule { flex: 1; min-height: 7mm; border-bottom: 0.25mm solid ${border}; }
   .signature { margin-top: 6mm; text-align: right; }
   .colophon { display: flex; flex-direction: column; align-items: center; color: ${textMuted}; }
 </style>`;

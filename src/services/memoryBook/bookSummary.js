@@ -1,16 +1,13 @@
 import i18next from 'i18next';
 import { CARE_TYPES } from '../../constants/careTypes';
-import { formatDate, formatDuration, formatNumber, joinDetails } from '../../i18n/formatters';
-import { formatAgeInMonth } from '../../i18n/memoryText';
+import { formatDuration, formatNumber, joinDetails } from '../../i18n/formatters';
+import { formatAgeInMonth, formatMonth } from '../../i18n/memoryText';
 import { html } from '../../utils/html';
-import { getFirstDate } from '../../utils/memoryMonths';
 import { renderAvatar, renderTile } from './bookGraphics';
-
-const translate = (key, values) => i18next.t(`memoryBook.${key}`, values);
 
 /** Translates a plural text whose `{{amount}}` is `count` with thousands separators. */
 export const translateCount = (key, count) =>
-  translate(key, { count, amount: formatNumber(count) });
+  i18next.t(key, { count, amount: formatNumber(count) });
 
 export const formatHours = (minutes) =>
   minutes < 600
@@ -21,7 +18,7 @@ export const formatHours = (minutes) =>
 export const getCareAppearance = (type) => ({
   icon: CARE_TYPES[type].icon,
   tone: CARE_TYPES[type].tone,
-  label: translate(`care.${type}`),
+  label: i18next.t(`memoryBook.care.${type}`),
 });
 
 function renderMeasurement(label, measurement, unit) {
@@ -43,25 +40,31 @@ function listCareTiles({ totals, dayCount }) {
   const formatDailyCount = (count) => {
     const average = count / dayCount;
     const amount = Number(average < 1 ? average.toPrecision(1) : average.toFixed(1));
-    return translate('countPerDay', { amount });
+    return i18next.t('memoryBook.countPerDay', { amount });
   };
-  const createCountTile = (type, count, details = [translateCount('countInAll', count)]) =>
-    count > 0 && { ...getCareAppearance(type), value: formatDailyCount(count), details };
+  const createCountTile = (
+    type,
+    count,
+    details = [translateCount('memoryBook.countInAll', count)],
+  ) => count > 0 && { ...getCareAppearance(type), value: formatDailyCount(count), details };
   const bottleVolume = i18next.t('format.millilitres', { amount: formatNumber(bottleMl) });
 
   return [
     createCountTile('bottle', feedCount, [
-      counts.breast > 0 && translateCount('breastfeeds', counts.breast),
+      counts.breast > 0 && translateCount('memoryBook.breastfeeds', counts.breast),
       counts.bottle > 0 &&
-        joinDetails([translateCount('bottles', counts.bottle), bottleMl > 0 && bottleVolume]),
+        joinDetails([
+          translateCount('memoryBook.bottles', counts.bottle),
+          bottleMl > 0 && bottleVolume,
+        ]),
     ]),
     createCountTile('food', counts.food),
     sleepMinutes > 0 && {
       ...getCareAppearance('sleep'),
       value: formatDuration(sleepMinutes / dayCount),
       details: [
-        translate('dailyAverage'),
-        translate('durationInAll', { duration: formatHours(sleepMinutes) }),
+        i18next.t('memoryBook.dailyAverage'),
+        i18next.t('memoryBook.durationInAll', { duration: formatHours(sleepMinutes) }),
       ],
     },
     createCountTile('diaper', counts.diaper),
@@ -86,7 +89,8 @@ function renderWorkload(minutesByParent, { members, getParent }) {
 
   return html`<div class="workload">
     <div class="parents">
-      <span class="title">${translate('workload')}</span>${creditedUids.map(renderParent)}
+      <span class="title">${i18next.t('memoryBook.workload')}</span
+      >${creditedUids.map(renderParent)}
     </div>
     <div class="bar">${creditedUids.map(renderSegment)}</div>
   </div>`;
@@ -95,17 +99,18 @@ function renderWorkload(minutesByParent, { members, getParent }) {
 /** The opening of a month: its name, the child's age and growth, the care and who gave it. */
 export function renderSummary({ chapter }, context) {
   const { month, weight, height, hasCare, minutesByParent, isComplete } = chapter;
-  const firstDate = getFirstDate(month);
 
   return html`<header>
       <div class="heading">
-        <div class="eyebrow">${formatDate(firstDate, 'month')}</div>
-        <h2>${formatAgeInMonth(context.child.birthDate, month, context.today)}</h2>
+        <div class="eyebrow">
+          ${formatAgeInMonth(context.child.birthDate, month, context.today)}
+        </div>
+        <h2>${formatMonth(month)}</h2>
       </div>
-      ${renderMeasurement(translate('weight'), weight, 'kg')}
-      ${renderMeasurement(translate('height'), height, 'cm')}
+      ${renderMeasurement(i18next.t('memoryBook.weight'), weight, 'kg')}
+      ${renderMeasurement(i18next.t('memoryBook.height'), height, 'cm')}
     </header>
     ${hasCare && html`<div class="tiles">${listCareTiles(chapter).map(renderTile)}</div>`}
     ${renderWorkload(minutesByParent, context)}
-    ${!isComplete && html`<div class="notice">${translate('incompleteMonth')}</div>`}`;
+    ${!isComplete && html`<div class="notice">${i18next.t('memoryBook.incompleteMonth')}</div>`}`;
 }
