@@ -122,9 +122,13 @@ export function drawMemoryPhoto(sceneName, { size = 800, noise = 0 } = {}) {
   const shortSide = size * 0.75;
   const [width, height] = isPortrait ? [shortSide, size] : [size, shortSide];
   const image = { width, height, data: new Uint8ClampedArray(width * height * 4) };
-  for (let pixel = 0; pixel < width * height; pixel += 1) {
-    blendPixel(image.data, pixel * 4, sky[0], 1);
-    blendPixel(image.data, pixel * 4, sky[1], pixel / (width * height));
+  for (let y = 0; y < height; y += 1) {
+    const offset = y * width * 4;
+    blendPixel(image.data, offset, sky[0], 1);
+    blendPixel(image.data, offset, sky[1], y / height);
+    Buffer.from(image.data.buffer, offset, width * 4).fill(
+      Buffer.from(image.data.slice(offset, offset + 4)),
+    );
   }
   transformShapes(shapes, width / 2, height / 2, shortSide / 100).forEach((shape) =>
     fillEllipse(image, shape),
