@@ -1,1 +1,3 @@
-export {};
+export { continueDeletion } from './continueDeletion.js';
+export { deleteAccount } from './deleteAccount.js';
+export { finishAbandonedDeletions } from './finishAbandonedDeletions.js';

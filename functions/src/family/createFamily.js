@@ -1,3 +1,4 @@
+import { readActiveUser } from '../account/activeUser.js';
 import { parseText } from '../common/arguments.js';
 import { defineCallable } from '../common/callable.js';
 import { firestore, getFamilyCodeRef, getSyncFields, getUserRef } from '../common/firestore.js';
@@ -12,7 +13,7 @@ export const createFamily = defineCallable((uid, data) => {
   const displayName = parseText('displayName', data.displayName, MAX_LENGTHS.name);
 
   return firestore.runTransaction(async (transaction) => {
-    const previousUser = (await transaction.get(getUserRef(uid))).data();
+    const previousUser = await readActiveUser(transaction, uid);
     if (previousUser?.familyId) {
       return { familyId: previousUser.familyId };
     }

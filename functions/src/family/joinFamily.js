@@ -1,3 +1,4 @@
+import { readActiveUser } from '../account/activeUser.js';
 import { assertArgument, parseText } from '../common/arguments.js';
 import { createRefusal, defineCallable } from '../common/callable.js';
 import {
@@ -29,7 +30,7 @@ function findRefusal(family, user) {
   if (user?.familyId) {
     return createRefusal('failed-precondition', 'alreadyInFamily', 'The caller has a family.');
   }
-  if (!family) {
+  if (!family || family.isDeleting) {
     return createRefusal('not-found', 'familyNotFound', 'No family has this code.');
   }
   if (family.memberIds.length >= MAX_MEMBER_COUNT) {
@@ -44,7 +45,7 @@ async function attemptJoin(transaction, { uid, code, displayName }) {
     throw createRefusal('resource-exhausted', 'tooManyAttempts', 'The join rate limit is reached.');
   }
 
-  const previousUser = (await transaction.get(getUserRef(uid))).data();
+  const previousUser = await readActiveUser(transaction, uid);
   const family = await readFamilyByCode(transaction, code);
   if (family?.memberIds.includes(uid)) {
     return { familyId: family.id };

@@ -6,12 +6,12 @@ export function createMemberProfile({ uid, familyId, displayName, colour, previo
   return {
     authSubject: uid,
     pushToken: null,
-    pastFamilyIds: [],
     createdAt: now,
     ...previousUser,
     displayName,
     colour,
     familyId,
+    pastFamilyIds: previousUser?.pastFamilyIds.filter((id) => id !== familyId) ?? [],
     joinedAt: now,
     ...getSyncFields(previousUser),
   };
