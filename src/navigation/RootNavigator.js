@@ -4,7 +4,9 @@ import { useMemo } from 'react';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../hooks/useTheme';
 import LoadingScreen from '../screens/auth/LoadingScreen';
+import DeletionProgressScreen from '../screens/auth/DeletionProgressScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import DeleteAccountScreen from '../screens/main/settings/DeleteAccountScreen';
 import CreateFamilyScreen from '../screens/onboarding/CreateFamilyScreen';
 import FamilySetupScreen from '../screens/onboarding/FamilySetupScreen';
 import JoinFamilyScreen from '../screens/onboarding/JoinFamilyScreen';
@@ -25,8 +27,11 @@ const ROUTES_BY_STATUS = {
       FamilySetup: FamilySetupScreen,
       CreateFamily: CreateFamilyScreen,
       JoinFamily: JoinFamilyScreen,
+      DeleteAccount: DeleteAccountScreen,
     },
   },
+  deletingAccount: { screens: { DeletionProgress: DeletionProgressScreen } },
+  deletingFamily: { screens: { DeletionProgress: DeletionProgressScreen } },
   inFamily: { screens: { Tabs: TabNavigator, ...SCREENS }, sheets: SHEETS },
 };
 

@@ -1,19 +1,25 @@
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
 import { createFakePushService } from '../../dev/fakePushService';
 import { createStorageFiles } from '../../dev/storageFiles';
 import { createMemoryStorage } from './memoryStorage';
 
-/** Calls `listener` with one value of `store`, now and after each change. */
-function watchValue(store, name, listener) {
-  Promise.resolve().then(() => listener(store.getState()[name]));
+/** Calls `listener` with what `select` returns for `store`, now and after each change. */
+function watchValue(store, select, listener) {
+  Promise.resolve().then(() => listener(select(store.getState())));
   return store.subscribe(
-    (state, previous) => state[name] !== previous[name] && listener(state[name]),
+    (state, previous) => !isEqual(select(state), select(previous)) && listener(select(state)),
   );
+}
+
+function selectMembership({ familyId, deletionScope = null, hasProfile = true }) {
+  return { familyId, deletionScope, hasProfile };
 }
 
 /**
  * The app's services for screen tests. `world.setState({ uid, familyId, isConnected })` simulates
- * the account, the server's `familyId` and the network.
+ * the account, the server's `familyId` and the network; `deletionScope` and `hasProfile` simulate
+ * the stages of a deletion.
  */
 export function createMemoryServices({
   server,
@@ -25,6 +31,7 @@ export function createMemoryServices({
   const createProvider = (providerId) => ({
     providerId,
     requestCredential: jest.fn(async () => ({ idToken: 'token' })),
+    revokeAccess: jest.fn(async () => true),
   });
 
   const services = {
@@ -32,16 +39,17 @@ export function createMemoryServices({
     files: createStorageFiles(storage),
     push: push ?? createFakePushService(),
     sharing: { sharePdf: jest.fn(), shareText: jest.fn(), clearExports: jest.fn() },
-    network: { subscribe: (listener) => watchValue(world, 'isConnected', listener) },
+    network: { subscribe: (listener) => watchValue(world, (state) => state.isConnected, listener) },
     signInProviders: [createProvider('apple.com'), createProvider('google.com')],
     DatePicker: 'DatePicker',
     backend: {
       signIn: jest.fn(async () => world.setState({ uid: 'signed-in-user' })),
       signOut: jest.fn(async () => world.setState({ uid: null })),
+      getProviderId: () => 'apple.com',
       callFunction: jest.fn(async () => ({})),
       resetConnection: async () => {},
-      subscribeToUid: (listener) => watchValue(world, 'uid', listener),
-      subscribeToFamilyId: (_uid, listener) => watchValue(world, 'familyId', listener),
+      subscribeToUid: (listener) => watchValue(world, (state) => state.uid, listener),
+      subscribeToMembership: (_uid, listener) => watchValue(world, selectMembership, listener),
       createRemote: () => server.remote,
     },
   };

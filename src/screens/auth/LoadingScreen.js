@@ -7,7 +7,8 @@ import Button from '../../components/common/Button';
 import Gradient from '../../components/common/Gradient';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { signOut } from '../../services/authService';
+import { requestSignOut, signOut } from '../../services/authService';
+import { selectUnsentCount } from '../../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
 import { useSessionStore } from '../../stores/sessionStore';
 
@@ -17,6 +18,7 @@ export default function LoadingScreen() {
   const { colors } = useTheme();
   const { status, isNetworkConnected } = useSessionStore();
   const isServerUnreachable = useFamilyDataStore((state) => state.connection === 'offline');
+  const hasUnsentRecords = useFamilyDataStore(selectUnsentCount) > 0;
   const isOffline = !isNetworkConnected || isServerUnreachable;
 
   return (
@@ -31,7 +33,12 @@ export default function LoadingScreen() {
           <AppText size="title" color="onGradient" isCentered>
             {t(isOffline ? 'signIn.offline' : 'signIn.loadingFamily')}
           </AppText>
-          <Button variant="link" color="onGradient" label={t('common.signOut')} onPress={signOut} />
+          <Button
+            variant="link"
+            color="onGradient"
+            label={t('common.signOut')}
+            onPress={hasUnsentRecords ? requestSignOut : signOut}
+          />
         </>
       )}
     </Gradient>

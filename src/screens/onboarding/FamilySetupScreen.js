@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import IconCircle from '../../components/common/IconCircle';
 import ListRow from '../../components/common/ListRow';
 import OnboardingLayout from '../../components/onboarding/OnboardingLayout';
+import { SPACING } from '../../constants/theme';
 import { signOut } from '../../services/authService';
 
 const OPTIONS = [
@@ -17,7 +19,17 @@ export default function FamilySetupScreen({ navigation }) {
     <OnboardingLayout
       title={t('onboarding.title')}
       subtitle={t('onboarding.subtitle')}
-      footer={<Button variant="link" label={t('common.signOut')} onPress={signOut} />}
+      footer={
+        <View style={styles.links}>
+          <Button variant="link" label={t('common.signOut')} onPress={signOut} />
+          <Button
+            variant="link"
+            color="danger"
+            label={t('account.delete.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </View>
+      }
     >
       {OPTIONS.map(({ key, routeName, icon, tone }) => (
         <ListRow
@@ -32,3 +44,12 @@ export default function FamilySetupScreen({ navigation }) {
     </OnboardingLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xxl,
+  },
+});

@@ -1,4 +1,5 @@
 import { signInAsync } from 'expo-apple-authentication';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 export const appleSignIn = {
@@ -17,5 +18,17 @@ export const appleSignIn = {
       }
       throw error;
     }
+  },
+
+  /** Resolves to false when the user cancels. A code lasts 5 minutes, so it requests a new one. */
+  async revokeAccess(backend) {
+    const credential = await appleSignIn.requestCredential();
+    if (credential) {
+      await backend.revokeAppleCode({
+        authorizationCode: credential.authorizationCode,
+        bundleId: Constants.expoConfig.ios.bundleIdentifier,
+      });
+    }
+    return credential !== null;
   },
 };

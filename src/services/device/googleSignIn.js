@@ -14,5 +14,10 @@ export function createGoogleSignIn({ webClientId, iosClientId }) {
       const response = await GoogleSignin.signIn();
       return isSuccessResponse(response) ? { idToken: response.data.idToken } : null;
     },
+
+    async revokeAccess() {
+      await GoogleSignin.revokeAccess();
+      return true;
+    },
   };
 }

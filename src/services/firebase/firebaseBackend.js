@@ -1,6 +1,8 @@
 import { OAuthProvider, onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
 import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
+import { getDeletionScope } from '../../../functions/src/domain/deletion';
+import { revokeAppleCode } from './appleRevocation';
 import { createFirestoreReader } from './firestoreReader';
 import { createFirestoreWriter } from './firestoreWriter';
 
@@ -26,15 +28,21 @@ export function createFirebaseBackend({ auth, firestore, functions }) {
     },
 
     signOut: () => signOut(auth),
+    getProviderId: () => auth.currentUser?.providerData[0]?.providerId,
+    revokeAppleCode: (authorization) => revokeAppleCode(auth, authorization),
 
     /** Calls `onUid` with the signed-in user's uid, or null. */
     subscribeToUid: (onUid) => onAuthStateChanged(auth, (user) => onUid(user?.uid ?? null)),
 
-    /** Calls `onFamilyId` with the server's `familyId` of a user, or null. */
-    subscribeToFamilyId(uid, onFamilyId, onError) {
+    /** Calls `onMembership({ familyId, deletionScope, hasProfile })` with the server's values. */
+    subscribeToMembership(uid, onMembership, onError) {
       const handleSnapshot = (snapshot) => {
         if (!snapshot.metadata.fromCache) {
-          onFamilyId(snapshot.get('familyId') ?? null);
+          onMembership({
+            familyId: snapshot.get('familyId') ?? null,
+            deletionScope: getDeletionScope(snapshot.data()),
+            hasProfile: snapshot.exists(),
+          });
         }
       };
       const userRef = doc(firestore, 'users', uid);
