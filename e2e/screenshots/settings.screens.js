@@ -52,9 +52,9 @@ defineScreenshots('settings', async ({ openHome, capture, translate, seedGenerat
     .getByLabel(translate('onboarding.displayName'))
     .fill('Alexandria-Marguerite Featherstone');
   await press('common.save');
-  await capture(page, 'offline');
+  await page.getByText(translate('settings.profile.detail')).scrollIntoViewIfNeeded();
+  await capture(page, 'pending');
   await captureDialog('common.signOut', 'sign-out-unsent');
-  await captureGroup('settings.family', 'pending');
   await openRoute(page, 'LeaveFamily');
   await getButton(page, translate('account.leave.title')).last().scrollIntoViewIfNeeded();
   await capture(page, 'leave-offline');

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
-import IconCircle from '../../components/common/IconCircle';
 import ListRow from '../../components/common/ListRow';
 import OnboardingLayout from '../../components/onboarding/OnboardingLayout';
 import { SPACING } from '../../constants/theme';
@@ -24,7 +23,7 @@ export default function FamilySetupScreen({ navigation }) {
           <Button variant="link" label={t('common.signOut')} onPress={signOut} />
           <Button
             variant="link"
-            color="danger"
+            color="textMuted"
             label={t('account.delete.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
@@ -34,7 +33,8 @@ export default function FamilySetupScreen({ navigation }) {
       {OPTIONS.map(({ key, routeName, icon, tone }) => (
         <ListRow
           key={key}
-          leading={<IconCircle icon={icon} tone={tone} size={56} />}
+          icon={icon}
+          tone={tone}
           title={t(`onboarding.${key}.title`)}
           detail={t(`onboarding.${key}.detail`)}
           hasChevron
