@@ -11,6 +11,7 @@ export function createFakePushService({
     permissionStatus,
     promptAnswer,
     registerCount: 0,
+    openSettingsCount: 0,
     scheduled: [],
 
     getPermissionStatus: async () => service.permissionStatus,
@@ -30,6 +31,10 @@ export function createFakePushService({
 
     async cancelAll() {
       service.scheduled = [];
+    },
+
+    async openSettings() {
+      service.openSettingsCount += 1;
     },
 
     subscribeToOpens(onOpen) {

@@ -1,13 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import i18next from 'i18next';
+import { Linking } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
+/** Android 13 reports 'denied' before the first prompt too, so `canAskAgain` tells them apart. */
 function toPermissionStatus({ granted, canAskAgain, status }) {
   if (granted) {
-    return 'granted';
+    return status === 'denied' ? 'denied' : 'granted';
   }
-  return status === 'undetermined' && canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Android needs a channel before the permission prompt. On iOS this does nothing. */
@@ -24,7 +26,8 @@ export function createPushService() {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Without a sound, Android shows no banner.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
@@ -53,7 +56,7 @@ export function createPushService() {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data },
+        content: { title, body, data, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: at,
@@ -63,6 +66,9 @@ export function createPushService() {
     },
 
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+    /** Opens the app's page in the system settings, where a denied permission can be granted. */
+    openSettings: () => Linking.openSettings(),
 
     /** Calls `onOpen(data)` for a tapped notification, also for the one that started the app. */
     subscribeToOpens(onOpen) {
