@@ -112,6 +112,10 @@ test('a long Japanese PDF is built offline, and its table breaks between rows', 
   );
   const family = await seedTestFamily({ records: { illnessEntries } });
   const page = await openHome(family.mioId, { locale: 'ja' });
+  // The backfill starts once the first download is in storage.
+  await page.waitForFunction(
+    () => window.futaba.familyDataStore.getState().historyStarts.careEvents === 0,
+  );
   await restartOffline(page);
   await openTab(page, '健康');
 

@@ -1,7 +1,14 @@
 import { resolve } from 'node:path';
-import { buildTestChild } from '../../test/support/factories';
+import { addMonthsToDate, toDateString } from '../../src/utils/dates';
 import { seedTestFamily } from '../../test/support/seedTestFamily';
-import { getButton, openRoute, openTab, pickDate, setOffline } from '../support/actions';
+import {
+  getButton,
+  openRoute,
+  openTab,
+  pickDate,
+  setOffline,
+  waitForNextPress,
+} from '../support/actions';
 import { captureSharedFile, printToPdf } from '../support/pdf';
 import { defineScreenshots, SCREENSHOT_DIRECTORY } from './capture';
 
@@ -44,7 +51,7 @@ defineScreenshots('health', async (context) => {
   await page.getByTestId('given-dose-row').first().click();
   await capture(page, 'dose');
   await press('common.close');
-  await page.waitForTimeout(500);
+  await waitForNextPress(page);
   await press('common.close');
   await openRoute(page, 'VaccineSelection', { childId: 'hana' });
   await capture(page, 'selection');
@@ -58,8 +65,8 @@ defineScreenshots('health', async (context) => {
 
   await openRoute(page, 'ChildPicker');
   await page
-    .getByRole('button', { name: new RegExp(`^${family.documents.children[1].name}`) })
-    .last()
+    .getByRole('dialog')
+    .getByText(family.documents.children[1].name, { exact: true })
     .click();
   await capture(page, 'illness-earlier');
   await page.getByTestId('illness-episode-row').first().click();
@@ -76,7 +83,7 @@ defineScreenshots('health', async (context) => {
 });
 
 defineScreenshots('health-states', async ({ openHome, capture, translate, now }) => {
-  const { birthDate } = buildTestChild({}, now - 300 * 86_400_000);
+  const birthDate = addMonthsToDate(toDateString(now), -10);
   const family = await seedTestFamily({ now, child: { birthDate } });
   const page = await openHome(family.mioId, { path: '/?notifications=denied' });
   const { press, fill, openSection, scrollTo } = createActions(page, translate);

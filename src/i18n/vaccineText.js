@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../utils/dates';
 import { getVaccine, SCHEDULE_DATE } from '../utils/vaccines';
-import { formatDate, joinDetails, joinList } from './formatters';
+import { formatDate, joinList } from './formatters';
 import i18next from '.';
 
 /** A due date further away than this shows without a day count. */
@@ -25,24 +25,24 @@ export function listDoseNoOptions({ doseCount }) {
   }));
 }
 
-/** Returns the timing of an item of `getUpcomingDoses`, or why it has none. */
-export function describeDueDate({ dueDate, status }, today) {
+/** Returns the date and distance of an item of `getUpcomingDoses`, or why it has no date. */
+export function listDueDateTexts({ dueDate, status }, today) {
   if (status === 'expired' || status === 'consultDoctor') {
-    return i18next.t(`health.vaccines.${status}`);
+    return [i18next.t(`health.vaccines.${status}`)];
   }
   const date = formatDate(dueDate);
   const dayCount = countDaysBetween(today, dueDate);
   if (dayCount < 0 && status === 'upcoming') {
-    return i18next.t('health.vaccines.inSeason');
+    return [i18next.t('health.vaccines.inSeason')];
   }
   const relativeText =
     dayCount < 0
       ? i18next.t('format.daysAgo', { count: -dayCount })
       : i18next.t(dayCount === 0 ? 'common.today' : 'health.vaccines.inDays', { count: dayCount });
-  return joinDetails([
+  return [
     status === 'overdue' ? i18next.t('health.vaccines.dueOn', { date }) : date,
     Math.abs(dayCount) <= MAX_COUNTED_DAYS && relativeText,
-  ]);
+  ].filter(Boolean);
 }
 
 export function describeScheduleSource() {

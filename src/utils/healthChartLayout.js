@@ -23,13 +23,12 @@ function createScale([domainStart, domainEnd], [rangeStart, rangeEnd]) {
   return (value) => roundCoordinate(rangeStart + (value - domainStart) * factor);
 }
 
-/** Returns round values that enclose `values`. */
-function listYTicks(values) {
-  const [min, max] = [Math.min(...values), Math.max(...values)];
+/** Returns round values from `min` or below up to `max`. */
+function listYTicks(min, max) {
   const step =
     Y_TICK_STEPS.find((size) => (max - min) / size <= MAX_Y_INTERVAL_COUNT) ?? Y_TICK_STEPS.at(-1);
   const firstIndex = Math.floor(min / step);
-  const length = Math.ceil(max / step) - firstIndex + 1;
+  const length = Math.floor(max / step) - firstIndex + 1;
   return Array.from({ length }, (_, index) => (firstIndex + index) * step);
 }
 
@@ -60,9 +59,10 @@ export function createMarkers(points, stroke) {
 export function createChartFrame({ width, height, xDomain, xTicks, yValues, yUnit }) {
   const [left, right] = [MARGINS.left, width - MARGINS.right];
   const bottom = height - MARGINS.bottom;
-  const yTicks = listYTicks(yValues);
+  const maxY = Math.max(...yValues);
+  const yTicks = listYTicks(Math.min(...yValues), maxY);
   const scaleX = createScale(xDomain, [left, right]);
-  const scaleY = createScale([yTicks[0], yTicks.at(-1)], [bottom, MARGINS.top]);
+  const scaleY = createScale([yTicks[0], maxY], [bottom, MARGINS.top]);
   const gridLines = yTicks.map((tick) => `M${left} ${scaleY(tick)}H${right}`);
 
   return {

@@ -37,6 +37,7 @@ export default function GrowthOverview({ child, entries }) {
           <MetricCard
             key={card.metric}
             {...card}
+            latestEntryDate={entries.at(-1).date}
             isSelected={card === selectedCard}
             isCompact={cards.length > 2}
             onPress={() => setChosenMetric(card.metric)}

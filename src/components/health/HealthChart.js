@@ -42,7 +42,7 @@ export default function HealthChart({ label, layOut }) {
             x={x}
             y={y}
             textAnchor={anchor}
-            fontFamily="sans-serif"
+            fontFamily="System"
             fontSize={CHART_FONT_SIZE}
             fill={colors.textMuted}
           >

@@ -9,13 +9,22 @@ import { getLatestChange } from '../../utils/growth';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
-function describeLatest(measurements, metric) {
-  const change = getLatestChange(measurements);
-  return change ? describeGrowthChange(change, metric) : formatDate(measurements.at(-1).date);
+/** A value older than the latest entry shows its date, so that it is not taken for a current one. */
+function describeLatest(measurements, format, latestEntryDate) {
+  const { date } = measurements.at(-1);
+  const change = date === latestEntryDate && getLatestChange(measurements);
+  return change ? describeGrowthChange(change, format) : formatDate(date);
 }
 
 /** The latest of `measurements`. Pressing the card shows `metric` in the chart. */
-export default function MetricCard({ metric, measurements, isSelected, isCompact, onPress }) {
+export default function MetricCard({
+  metric,
+  measurements,
+  latestEntryDate,
+  isSelected,
+  isCompact,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = GROWTH_METRICS[metric];
@@ -43,7 +52,9 @@ export default function MetricCard({ metric, measurements, isSelected, isCompact
         </AppText>
       </AppText>
       <AppText size={isCompact ? 'caption' : 'small'} color="textMuted">
-        {latest ? describeLatest(measurements, format) : t('health.growth.notMeasured')}
+        {latest
+          ? describeLatest(measurements, format, latestEntryDate)
+          : t('health.growth.notMeasured')}
       </AppText>
     </Touchable>
   );

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { HEALTH_ICONS } from '../../constants/health';
-import { describeDueDate, getDoseTitle } from '../../i18n/vaccineText';
+import { SPACING } from '../../constants/theme';
+import { getDoseTitle, listDueDateTexts } from '../../i18n/vaccineText';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 
 const ASK_DOCTOR_APPEARANCE = { icon: 'stethoscope', tone: 'warning' };
 const APPEARANCES = {
-  overdue: { ...HEALTH_ICONS.vaccine, tone: 'danger', detailColor: 'danger' },
+  overdue: { ...HEALTH_ICONS.vaccine, tone: 'danger' },
   upcoming: HEALTH_ICONS.vaccine,
   consultDoctor: ASK_DOCTOR_APPEARANCE,
   expired: ASK_DOCTOR_APPEARANCE,
@@ -24,7 +27,6 @@ export default function UpcomingDoseRow({ dose, today, onRecord }) {
       accessible
       {...APPEARANCES[dose.status]}
       title={title}
-      detail={describeDueDate(dose, today)}
       accessory={
         <Button
           variant={isDue ? 'pill' : 'quietPill'}
@@ -33,6 +35,26 @@ export default function UpcomingDoseRow({ dose, today, onRecord }) {
           onPress={onRecord}
         />
       }
-    />
+    >
+      <View style={styles.texts}>
+        {listDueDateTexts(dose, today).map((text, index) => (
+          <AppText
+            key={text}
+            size="small"
+            weight={index === 0 ? 'regular' : 'semibold'}
+            color={dose.status === 'overdue' ? 'danger' : 'textMuted'}
+            style={styles.text}
+          >
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Separate texts wrap between the date and the distance, also in Japanese.
+  texts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  text: { flexShrink: 1 },
+});

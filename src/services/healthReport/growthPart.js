@@ -11,7 +11,7 @@ import { layOutGrowthChart } from '../../utils/growthChart';
 import { html } from '../../utils/html';
 import { PAGE_WIDTH, renderChart, renderNote, renderTable } from './reportParts';
 
-const CHART_HEIGHT = 215;
+const CHART_HEIGHT = 240;
 
 function renderCharts(child, entries) {
   const charts = Object.keys(GROWTH_METRICS)

@@ -7,7 +7,7 @@ import { createPdfDocument } from '../../utils/pdfDocument';
 import { renderGrowthPart } from './growthPart';
 import { renderIllnessPart } from './illnessPart';
 import { renderNote } from './reportParts';
-import { REPORT_STYLE } from './reportStyle';
+import { renderPageFooterStyle, REPORT_STYLE } from './reportStyle';
 import { renderVaccinePart } from './vaccinePart';
 
 function renderFact(labelKey, value, className) {
@@ -50,7 +50,7 @@ export function createHealthReport(report) {
   return createPdfDocument({
     language: i18next.resolvedLanguage,
     title: joinDetails([title, report.child.name]),
-    style: REPORT_STYLE,
+    style: [REPORT_STYLE, renderPageFooterStyle(report.child.name)],
     body,
   });
 }

@@ -3,14 +3,25 @@ import { html } from '../../utils/html';
 
 const colors = PALETTES.light;
 
-export const REPORT_STYLE = html`<style>
-  @page {
-    @bottom-center {
-      content: counter(page) ' / ' counter(pages);
-      color: ${colors.textMuted};
-      font: 8pt sans-serif;
+/** Escapes every character, so that `text` cannot end a CSS string. */
+function toCssStringContent(text) {
+  return [...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('');
+}
+
+/** Names the child on each sheet. A print engine without page margin boxes leaves it out. */
+export function renderPageFooterStyle(childName) {
+  return html`<style>
+    @page {
+      @bottom-center {
+        content: '${toCssStringContent(childName)} · ' counter(page) ' / ' counter(pages);
+        color: ${colors.textMuted};
+        font: 8pt sans-serif;
+      }
     }
-  }
+  </style>`;
+}
+
+export const REPORT_STYLE = html`<style>
   body {
     font-size: 9.5pt;
     line-height: 1.45;

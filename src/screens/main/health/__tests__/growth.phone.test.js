@@ -35,6 +35,11 @@ describe('the section', () => {
     expect(screen.getByText('+0.3 kg in 36 days')).toBeOnTheScreen();
   });
 
+  test('a value that the latest entry lacks shows its own date', async () => {
+    await renderGrowth([...TWO_ENTRIES, buildGrowthEntry('2025-06-09', { weightKg: 6.5 })]);
+    expect(screen.getByRole('radio', { name: /^Height/ })).toHaveTextContent(/62.4 cm6 Jun 2025/);
+  });
+
   test('the chart follows the chosen measurement and range', async () => {
     await renderGrowth(TWO_ENTRIES);
     await press(/^Height/, 'radio');

@@ -57,7 +57,7 @@ describe('the section', () => {
       careEvents: [buildMedicineDose(OLD_INSTANT + HOUR_MS, { loggerId: mioId })],
     });
     await renderHealth('illness', { records });
-    await press(/^2 Mar 2025 – 3 Mar 2025.*Highest 39.2 °C · Vomiting/);
+    await press('Highest 39.2 °C · Vomiting');
     expect(screen.getByRole('img', { name: /^Temperature chart, 2 Mar/ })).toBeOnTheScreen();
     expect(getRows('illness-entry')).toHaveLength(2);
     expect(getRows('care-event')).toHaveLength(1);

@@ -18,10 +18,10 @@ describe('the lists', () => {
   test('doses are sorted into overdue, upcoming, expired and given', async () => {
     await renderVaccines([FIRST_PCV_DOSE]);
     expect(findRow('overdue-dose', /^Hepatitis B/)).toHaveTextContent(
-      /Due 4 Apr 2025 · 67 days ago/,
+      /Due 4 Apr 2025.*67 days ago/,
     );
     expect(findRow('upcoming-dose', /^Pneumococcal/)).toHaveTextContent(
-      /dose 217 Jun 2025 · in 7 days/,
+      /dose 2.*17 Jun 2025.*in 7 days/,
     );
     expect(findRow('expired-dose', /^Rotavirus/)).toHaveTextContent(/Outside the eligible period/);
     expect(findRow('given-vaccine', 'Pneumococcal')).toHaveTextContent(/1 of 4 doses/);
