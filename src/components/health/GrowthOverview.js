@@ -77,6 +77,6 @@ export default function GrowthOverview({ child, entries }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', gap: SPACING.sm },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chartCard: { gap: SPACING.xs, paddingTop: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { CARE_TYPES } from '../../constants/careTypes';
 import { HEALTH_ICONS, ILLNESS_CHART_DAYS } from '../../constants/health';
 import { useToday } from '../../hooks/useClock';
 import { useChildRecords, useIllnessItems } from '../../hooks/useHealthRecords';
@@ -58,6 +59,14 @@ export default function IllnessSection({ child, header }) {
         <>
           <RecentTemperatureCard items={items} today={today} />
           <Button {...addAction} />
+          <Button
+            variant="secondary"
+            icon={CARE_TYPES.medicine.icon}
+            label={t('care.log.medicine')}
+            onPress={() =>
+              navigation.navigate('NewCareEvent', { childId: child.id, type: 'medicine' })
+            }
+          />
         </>
       );
     }

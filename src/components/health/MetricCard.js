@@ -61,6 +61,12 @@ export default function MetricCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: SPACING.md, borderRadius: RADII.card, borderWidth: 1.5 },
+  card: {
+    flexGrow: 1,
+    flexBasis: 100,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: 1.5,
+  },
   compactCard: { paddingHorizontal: SPACING.sm },
 });

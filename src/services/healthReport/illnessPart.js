@@ -52,9 +52,9 @@ function renderEpisode(items, heading) {
   const summary = summarizeIllness(items);
   const columns = [
     { title: i18next.t('health.report.dateTime'), width: '17%' },
-    { title: i18next.t('health.illness.temperature'), width: '14%' },
-    { title: i18next.t('health.illness.symptoms'), width: '21%' },
-    { title: i18next.t('care.types.medicine'), width: '21%' },
+    { title: i18next.t('health.illness.temperature'), width: '13%' },
+    { title: i18next.t('health.illness.symptoms'), width: '19%' },
+    { title: i18next.t('care.types.medicine'), width: '25%' },
     { title: i18next.t('health.illness.note') },
   ];
 

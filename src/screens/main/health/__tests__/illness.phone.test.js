@@ -42,6 +42,14 @@ describe('the section', () => {
     expect(getRows('care-event')[0]).toHaveTextContent(/Cold syrup · 2 ml/);
   });
 
+  test('medicine can be logged beside an entry', async () => {
+    await renderIllness([buildIllnessEntry(NOW - HOUR_MS, { tempC: 38.5 })]);
+    await press('Log medicine');
+    await typeText('Medicine name', 'Cold syrup');
+    await press('Save');
+    expect(getRows('care-event')[0]).toHaveTextContent(/Cold syrup/);
+  });
+
   test('an imported entry with only a note shows it as typed', async () => {
     const note = '<b>37.5</b> & =1+1';
     await renderIllness([buildIllnessEntry(NOW - HOUR_MS, { note, importId: 'import' })]);
