@@ -1,1 +1,2 @@
-export {};
+export { awardCareEventPoints, awardChoreLogPoints } from './pointTriggers.js';
+export { redeemReward } from './redeemReward.js';
