@@ -7,6 +7,7 @@ import { describeCareEvent, getCareEventTitle } from '../../i18n/careText';
 import { formatDateTime } from '../../i18n/formatters';
 import DetailList from '../common/DetailList';
 import Sheet from '../common/Sheet';
+import LogThankButton from '../thanks/LogThankButton';
 import CautionBanner from './CautionBanner';
 
 /** Another parent's event, read-only. */
@@ -37,6 +38,7 @@ export default function CareEventDetail({ event }) {
       tone={tone}
       title={getCareEventTitle(event)}
       subtitle={t('common.loggedBy', { name: logger.name })}
+      footer={<LogThankButton log={event} />}
     >
       <DetailList items={items} />
       {cautions.length > 0 && <CautionBanner cautions={cautions} childName={childName} />}

@@ -1,22 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { PROJECT_ID } from '../../../dev/ports';
 import { getAdminCollection, readServerDocuments } from '../../../dev/seed/admin';
 import { generateFamily } from '../../../dev/seed/generateFamily';
 import { writeFamily } from '../../../dev/seed/writeFamily';
-import { createFamilyDataStore } from '../../../src/stores/familyDataStore';
-import { createScopedStorage } from '../../../src/services/sync/scopedStorage';
-import { createSyncEngine } from '../../../src/services/sync/syncEngine';
 import { buildChoreLog } from '../../support/balanceFactories';
-import { closeClients, createClient } from '../../support/emulatorClients';
 import { buildCareEvent, createFamilyIdentity } from '../../support/factories';
-import { createMemoryStorage } from '../../support/memoryStorage';
 import { waitUntilPointsEqual } from '../../support/pointAssertions';
 import { seedTestFamily } from '../../support/seedTestFamily';
+import { openSyncClient } from '../../support/syncClient';
 import { waitUntil } from '../../support/waitUntil';
 
 const REPLAY_TIMEOUT_MS = 240_000;
 const toTokyoInstant = (time) => Date.parse(`2025-06-10T${time}+09:00`);
-const openEngines = [];
+const openClients = [];
 let triggers;
 
 jest.setTimeout(120_000);
@@ -27,34 +22,22 @@ beforeAll(() => {
   triggers = require('../../../functions/src/points/pointTriggers');
 });
 
-afterEach(async () => {
-  openEngines.splice(0).forEach((engine) => engine.close());
-  await closeClients();
-});
+afterEach(() => Promise.all(openClients.splice(0).map((client) => client.close())));
 
 /** Seeds a family and opens Mio's sync engine on it, as her phone does. */
 async function openFamily() {
   const family = await seedTestFamily();
-  const client = await createClient(family.mioId);
-  const store = createFamilyDataStore();
-  const engine = createSyncEngine({
-    familyId: family.id,
-    remote: client.backend.createRemote(family.id),
-    storage: createScopedStorage(createMemoryStorage(), ''),
-    store,
-    createId: randomUUID,
-    getNow: Date.now,
-  });
-  openEngines.push(engine);
-  await engine.open();
+  const client = await openSyncClient({ accountId: family.mioId, familyId: family.id });
+  const { engine, getState } = client;
+  openClients.push(client);
   await engine.loadRange('careEvents', { from: toTokyoInstant('00:00'), to: Date.now() });
   engine.setNetworkConnected(true);
-  await waitUntil(() => expect(store.getState().isReady).toBe(true));
+  await waitUntil(() => expect(getState().isReady).toBe(true));
 
   return {
     family,
     engine,
-    store,
+    getState,
     logDiaper: (time, values) =>
       engine.createRecord(
         'careEvents',
@@ -70,7 +53,7 @@ async function openFamily() {
         'choreLogs',
         buildChoreLog({ loggerId: family.mioId, at: toTokyoInstant(time), ...values }),
       ),
-    waitUntilSent: () => waitUntil(() => expect(store.getState().operations).toEqual([])),
+    waitUntilSent: () => waitUntil(() => expect(getState().operations).toEqual([])),
   };
 }
 
@@ -123,11 +106,11 @@ describe('edits', () => {
   });
 
   test("each change of a balance reaches the phone's cache", async () => {
-    const { store, logDiaper } = await openFamily();
+    const { getState, logDiaper } = await openFamily();
     for (const points of [10, 20]) {
       logDiaper('12:00');
       await waitUntil(() =>
-        expect(store.getState().partitions['pointBalances/all']).toMatchObject([{ points }]),
+        expect(getState().partitions['pointBalances/all']).toMatchObject([{ points }]),
       );
     }
   });

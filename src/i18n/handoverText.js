@@ -1,0 +1,60 @@
+import { toDateString } from '../utils/dates';
+import { groupHandoverEvents } from '../utils/handover';
+import { describeCareEvent, getCareEventTitle } from './careText';
+import { formatDateTime, formatTime, joinDetails, joinList } from './formatters';
+import i18next from '.';
+
+/** Formats the time alone for today, and with its date otherwise. */
+export function formatRecentTime(instant, today) {
+  return toDateString(instant) === today ? formatTime(instant) : formatDateTime(instant, today);
+}
+
+/** Returns the lines of a handover as `{ key, type, label, text }`. `type` is a care type. */
+export function listHandoverLines(events, today) {
+  const { feeds, meals, sleeps, diapers, doses, others, notes } = groupHandoverEvents(events);
+
+  const createLine = (event, label, details) => ({
+    key: `${label}/${event.id}`,
+    type: event.type,
+    label,
+    text: joinDetails([formatRecentTime(event.startAt, today), ...details]),
+  });
+  const createLatestLines = (group, name, getTitle = () => null) =>
+    group
+      .slice(0, 1)
+      .map((event) =>
+        createLine(event, i18next.t(`handover.latest.${name}`), [
+          getTitle(event),
+          describeCareEvent(event),
+          group.length > 1 && i18next.t('handover.total', { eventCount: group.length }),
+        ]),
+      );
+  const describeSleep = (sleep) =>
+    sleep.endAt !== null && i18next.t('handover.wokeAt', { time: formatTime(sleep.endAt) });
+  const otherTypes = [...new Set(others.map(({ type }) => type))];
+
+  return [
+    ...createLatestLines(feeds, 'feed', getCareEventTitle),
+    ...createLatestLines(meals, 'meal'),
+    ...createLatestLines(sleeps, 'sleep', describeSleep),
+    ...createLatestLines(diapers, 'diaper'),
+    ...doses.map((dose) =>
+      createLine(dose, i18next.t('care.types.medicine'), [describeCareEvent(dose)]),
+    ),
+    ...otherTypes.map((type) => ({
+      key: type,
+      type,
+      label: i18next.t(`care.types.${type}`),
+      text: joinList(
+        others
+          .filter((event) => event.type === type)
+          .reverse()
+          .map(({ startAt }) => formatRecentTime(startAt, today)),
+      ),
+    })),
+    ...notes.map((event) => ({
+      ...createLine(event, i18next.t('care.types.note'), [event.note]),
+      type: 'note',
+    })),
+  ];
+}

@@ -1,0 +1,33 @@
+import { useSessionStore } from '../stores/sessionStore';
+import { getUtcOffsetMinutes } from '../utils/dates';
+import { getSyncEngine } from './session/familySession';
+
+/** `values` are `choreTypeId`, `assigneeId`, `at` and `minutes`. Returns the new log. */
+export function createChoreLog(values) {
+  return getSyncEngine().createRecord('choreLogs', {
+    ...values,
+    loggerId: useSessionStore.getState().uid,
+    utcOffsetMinutes: getUtcOffsetMinutes(values.at),
+  });
+}
+
+/** The stored UTC offset changes only with the time, so an edit abroad keeps the night bonus. */
+export function updateChoreLog(log, values) {
+  const utcOffsetMinutes =
+    values.at === log.at ? log.utcOffsetMinutes : getUtcOffsetMinutes(values.at);
+  getSyncEngine().updateRecord('choreLogs', log, { ...values, utcOffsetMinutes });
+}
+
+export function deleteChoreLog(log) {
+  getSyncEngine().deleteRecord('choreLogs', log);
+}
+
+/** `values` are `name`, `defaultMin` and `icon`. */
+export function createChoreType(values) {
+  const fields = { ...values, presetKey: null, archived: false, createdAt: Date.now() };
+  getSyncEngine().createRecord('choreTypes', fields);
+}
+
+export function updateChoreType(choreType, values) {
+  getSyncEngine().updateRecord('choreTypes', choreType, values);
+}

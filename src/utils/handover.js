@@ -1,0 +1,37 @@
+import { getSleepEnd } from './sleepIntervals';
+
+/** These can need action, so a later record by the reader does not replace them. */
+const PERSISTENT_TYPES = ['medicine', 'note'];
+const FEED_TYPES = ['breast', 'bottle'];
+
+const getEventEnd = (event) =>
+  event.type === 'sleep' ? getSleepEnd(event, Infinity) : event.startAt;
+
+/**
+ * Returns the partner's events that the reader may have missed: those that are not dismissed and
+ * come after `lastOwnLogAt`. It returns none unless one of them began by `openedAt`, because the
+ * timeline already shows what arrives while the app is open.
+ */
+export function listHandoverEvents(partnerEvents, { dismissedIds, lastOwnLogAt, openedAt }) {
+  const events = partnerEvents.filter(
+    (event) =>
+      !dismissedIds.includes(event.id) &&
+      (PERSISTENT_TYPES.includes(event.type) || getEventEnd(event) > lastOwnLogAt),
+  );
+  return events.some(({ startAt }) => startAt <= openedAt) ? events : [];
+}
+
+/** Groups the events of a handover. `events` and every returned list are newest first. */
+export function groupHandoverEvents(events) {
+  const filterByType = (types) => events.filter(({ type }) => types.includes(type));
+  const summarizedTypes = [...FEED_TYPES, ...PERSISTENT_TYPES, 'food', 'sleep', 'diaper'];
+  return {
+    feeds: filterByType(FEED_TYPES),
+    meals: filterByType(['food']),
+    sleeps: filterByType(['sleep']),
+    diapers: filterByType(['diaper']),
+    doses: filterByType(['medicine']),
+    others: events.filter(({ type }) => !summarizedTypes.includes(type)),
+    notes: events.filter(({ note }) => note !== ''),
+  };
+}
