@@ -91,9 +91,7 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
           label={t('care.fields.foods')}
           placeholder={t('care.foodPlaceholder')}
           isFlagged={(food) => cautions.some((caution) => caution.food === food)}
-        >
-          <RecentFoodChips childId={event.childId} excludedFoods={foods} onSelect={addFood} />
-        </ListField>
+        />
       )}
       {cautions.length > 0 && (
         <CautionBanner cautions={cautions} childName={childName}>
@@ -106,6 +104,9 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
             }
           />
         </CautionBanner>
+      )}
+      {event.type === 'food' && (
+        <RecentFoodChips childId={event.childId} excludedFoods={foods} onSelect={addFood} />
       )}
       <TextField
         control={control}

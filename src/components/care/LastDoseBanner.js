@@ -17,7 +17,8 @@ function useDoseText(dose) {
     dose && {
       elapsed: formatElapsed(elapsedMinutes),
       details: joinDetails([
-        dose.medicineName,
+        // An imported dose can have only a note.
+        dose.medicineName || dose.note,
         dose.medicineAmount,
         t('medicine.givenBy', {
           time: formatDateTime(dose.startAt, today),

@@ -93,6 +93,11 @@ describe('last dose', () => {
     expect(screen.getByText(/^Latest medicine: Cough syrup/)).toBeOnTheScreen();
   });
 
+  test('an imported dose without a name is shown by its note', async () => {
+    await openForm([{ type: 'medicine', note: 'Vitamin D', importId: 'import-1', startAt: NOW }]);
+    expect(screen.getByText(/^Latest medicine: Vitamin D/)).toBeOnTheScreen();
+  });
+
   test('a dose that changes while the form is open appears', async () => {
     const { server } = await openForm([buildDose()]);
     await typeName('Cough syrup');
