@@ -5,6 +5,9 @@ const WHITE = 0xffffff;
 const SKIN = 0xfbd9bd;
 const HAIR = 0x4a3429;
 
+/** Noise at several scales survives a resize, as a real photo's detail does. */
+const NOISE_CELL_SIZES = [3, 7, 17];
+
 // A shape is `[color, x, y, radiusX, radiusY]`, an ellipse. The picture's center is (0, 0), and its
 // shorter side is 100 long.
 
@@ -113,6 +116,21 @@ function fillEllipse({ data, width, height }, [color, centerX, centerY, radiusX,
   }
 }
 
+function addNoise({ data, width, height }, amplitude, cellSize) {
+  const random = createRandom(cellSize);
+  let offsets;
+  for (let y = 0; y < height; y += 1) {
+    if (y % cellSize === 0) {
+      offsets = Array.from({ length: width / cellSize + 1 }, () =>
+        random.pickInteger(-amplitude, amplitude),
+      );
+    }
+    for (let index = 0; index < width * 4; index += 1) {
+      data[y * width * 4 + index] += offsets[Math.floor(index / 4 / cellSize)];
+    }
+  }
+}
+
 /**
  * Draws a scene as a base64 JPEG whose longer side has `size` pixels. `noise` is the amplitude of
  * added grain, which makes the file as large as a camera's.
@@ -134,8 +152,7 @@ export function drawMemoryPhoto(sceneName, { size = 800, noise = 0 } = {}) {
     fillEllipse(image, shape),
   );
   if (noise > 0) {
-    const random = createRandom(1);
-    image.data = image.data.map((value) => value + random.pickInteger(-noise, noise));
+    NOISE_CELL_SIZES.forEach((cellSize) => addNoise(image, noise, cellSize));
   }
   return encode(image, 80).data.toString('base64');
 }

@@ -79,6 +79,7 @@ export const BOOK_STYLE = html`<style>
   .photo:nth-child(even of .photo) .beside { flex-direction: row-reverse; }
   .photo:nth-child(even of .photo) .print { transform: rotate(1deg); }
   .stacked { flex-direction: column; gap: 5mm; }
+  .stacked .short { text-align: center; }
   .stacked figcaption { display: flex; flex-direction: column; align-items: center; }
 
   .cards { display: flex; gap: ${COLUMN_GAP}mm; }

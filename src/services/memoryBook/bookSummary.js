@@ -37,16 +37,14 @@ function renderMeasurement(label, measurement, unit) {
 
 function listCareTiles({ totals, dayCount }) {
   const { counts, feedCount, bottleMl, sleepMinutes } = totals;
-  const formatDailyCount = (count) => {
-    const average = count / dayCount;
-    const amount = Number(average < 1 ? average.toPrecision(1) : average.toFixed(1));
-    return i18next.t('memoryBook.countPerDay', { amount });
-  };
-  const createCountTile = (
-    type,
-    count,
-    details = [translateCount('memoryBook.countInAll', count)],
-  ) => count > 0 && { ...getCareAppearance(type), value: formatDailyCount(count), details };
+  // Below one a day, as when a family logs only now and then, the total says more than an average.
+  function createCountTile(type, count, breakdown) {
+    const total = translateCount('memoryBook.countInAll', count);
+    const amount = Number((count / dayCount).toFixed(1));
+    const [value, detail] =
+      count >= dayCount ? [i18next.t('memoryBook.countPerDay', { amount }), total] : [total];
+    return count > 0 && { ...getCareAppearance(type), value, details: breakdown ?? [detail] };
+  }
   const bottleVolume = i18next.t('format.millilitres', { amount: formatNumber(bottleMl) });
 
   return [
