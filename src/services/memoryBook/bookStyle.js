@@ -13,8 +13,8 @@ import {
 const { background, border, brandLeaf, textMuted } = PALETTES.light;
 const { short, long } = TEXT_STYLES;
 
-// One rule a line keeps the sheet readable as a whole. It uses no shadow or opacity, which print
-// engines rasterize.
+// One rule a line keeps the sheet readable as a whole. It uses no shadow or tilted photo, which print
+// engines rasterize or resample.
 // prettier-ignore
 export const BOOK_STYLE = html`<style>
   html { --serif: 'Iowan Old Style', Palatino, 'Noto Serif', 'Hiragino Mincho ProN', serif; }
@@ -69,7 +69,6 @@ export const BOOK_STYLE = html`<style>
   .print { position: relative; flex: none; padding: 2mm; background: ${background}; }
   .print { border: 0.25mm solid ${border}; }
   .print img { display: block; }
-  figure .print { transform: rotate(-1deg); }
   figure .print::before { content: ''; position: absolute; top: -2.5mm; left: calc(50% - 11mm); }
   figure .print::before { width: 22mm; height: 6mm; background: var(--tint); transform: rotate(3deg); }
   figure { display: flex; align-items: center; justify-content: center; gap: ${COLUMN_GAP}mm; }
@@ -77,7 +76,6 @@ export const BOOK_STYLE = html`<style>
   figure p, .card p { margin: 1.5mm 0 2mm; }
   .beside figcaption { flex: 0 1 72mm; }
   .photo:nth-child(even of .photo) .beside { flex-direction: row-reverse; }
-  .photo:nth-child(even of .photo) .print { transform: rotate(1deg); }
   .stacked { flex-direction: column; gap: 5mm; }
   .stacked .short { text-align: center; }
   .stacked figcaption { display: flex; flex-direction: column; align-items: center; }

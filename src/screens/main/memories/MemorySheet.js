@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import MissingRecordSheet from '../../../components/common/MissingRecordSheet';
@@ -43,19 +43,24 @@ export default function MemorySheet({ navigation, route }) {
     <Sheet
       {...MEMORY_KINDS[kind]}
       title={t(`memories.kinds.${kind}`)}
-      subtitle={joinDetails([formatDate(date), formatAgeOnDate(child.birthDate, date)])}
+      subtitle={formatDate(date, 'long')}
       footer={isOwn && editButton}
     >
       {photoId && <MemoryPhoto photoId={photoId} resizeMode="contain" style={styles.photo} />}
       <AppText size="title" selectable>
         {memory.text}
       </AppText>
-      <AppText size="small" color="textMuted">
-        {isOwn
-          ? t('common.loggedByYou')
-          : t('common.loggedBy', { name: getParent(createdBy).name })}
-      </AppText>
-      <SyncMark syncStatus={memory.syncStatus} />
+      <View>
+        <AppText size="small" weight="semibold" color="textMuted">
+          {joinDetails([child.name, formatAgeOnDate(child.birthDate, date)])}
+        </AppText>
+        <AppText size="small" color="textMuted">
+          {isOwn
+            ? t('common.loggedByYou')
+            : t('common.loggedBy', { name: getParent(createdBy).name })}
+        </AppText>
+        <SyncMark syncStatus={memory.syncStatus} />
+      </View>
     </Sheet>
   );
 }
