@@ -24,7 +24,7 @@ export default function ImportCounts({ records }) {
         return (
           <View key={kind} accessible aria-label={`${label}: ${count}`} style={styles.item}>
             <IconCircle icon={icon} tone={tone} size={28} />
-            <View style={styles.texts}>
+            <View>
               <AppText weight="semibold" isTabular>
                 {formatNumber(count)}
               </AppText>
@@ -41,6 +41,5 @@ export default function ImportCounts({ records }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  item: { width: '33.3%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
-  texts: { flex: 1 },
+  item: { minWidth: '33.3%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
 });

@@ -10,6 +10,7 @@ import ChipRow from '../common/ChipRow';
 export default function ImportErrorBanner({ error, onChooseDateOrder }) {
   const { t } = useTranslation();
   const { fileName, choices, ...values } = error.values ?? {};
+  const refusalTitle = t(fileName ? 'import.refusedFile' : 'import.refused', { fileName });
   const message =
     error instanceof ImportError
       ? t(`import.errors.${error.reason}`, values)
@@ -19,7 +20,7 @@ export default function ImportErrorBanner({ error, onChooseDateOrder }) {
     <Banner
       tone={choices ? 'warning' : 'danger'}
       icon={choices ? 'calendar-question' : 'alert-circle-outline'}
-      title={t(fileName ? 'import.refusedFile' : 'import.refused', { fileName })}
+      title={choices ? t('import.checkDates') : refusalTitle}
       message={message}
     >
       {choices && (

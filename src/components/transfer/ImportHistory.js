@@ -59,9 +59,12 @@ function ImportRow({ entry }) {
       testID="import-row"
       leading={<Avatar uid={entry.createdBy} size={32} />}
       title={title}
-      detail={`${dateRange}\n${translateCount('import.recordCount', entry.addedCount)}`}
+      detail={dateRange}
       accessory={undoButton}
     >
+      <AppText size="small" color="textMuted">
+        {translateCount('import.recordCount', entry.addedCount)}
+      </AppText>
       {entry.status !== 'complete' && !isUndoing && (
         <AppText size="small" weight="medium" color="warning">
           {t(statusKey, { name: importer.name })}

@@ -58,6 +58,11 @@ export default function ImportPreview({ state, onImport, onCancel }) {
         <AppText size="small" color="textMuted">
           {joinDetails([t('import.timeZone'), timeZone])}
         </AppText>
+        {preview.skippedRows.length > 0 && (
+          <AppText size="small" weight="medium" color="warning">
+            {translateCount('import.skippedBelow', preview.skippedRows.length)}
+          </AppText>
+        )}
       </Card>
       <Field label={t('import.child')}>
         <ChipRow role="radiogroup" aria-label={t('import.child')}>

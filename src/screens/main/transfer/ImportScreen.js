@@ -60,7 +60,7 @@ function UploadingStep({ flow }) {
   const { t } = useTranslation();
   return (
     <ProgressCard
-      title={t('import.uploading')}
+      title={translateCount('import.uploading', countRecords(flow.state.preview.records))}
       message={t('import.keepOpen')}
       progress={flow.state.progress}
       action={{ label: t('import.pause'), onPress: flow.pauseUpload }}
