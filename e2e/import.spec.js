@@ -1,6 +1,6 @@
 import { readServerDocuments } from '../dev/seed/admin';
 import { runWithoutTriggers } from '../dev/seed/writeFamily';
-import { IMPORT_COLLECTIONS } from '../functions/src/domain/importRecords';
+import { IMPORT_COLLECTIONS, MAX_LIVE_IMPORT_SIZE } from '../functions/src/domain/importRecords';
 import { addDaysToDate, toDateString } from '../src/utils/dates';
 import {
   buildPiyoLogText,
@@ -102,6 +102,17 @@ test('an import that lost its connection is finished after a restart', async ({ 
 
   expect(await readServerDocuments(family.id, 'careEvents')).toHaveLength(450);
   expect(await readServerDocuments(family.id, 'imports')).toMatchObject([{ status: 'complete' }]);
+});
+
+test("a bulk import reaches the partner's phone", async ({ openHome }) => {
+  const now = Date.parse('2024-12-31T23:00+09:00');
+  const family = await seedTestFamily({ now });
+  const ken = await openHome(family.kenId, { now });
+  const mio = await openHome(family.mioId);
+  const file = createTextFile('long.csv', generateHuckleberryText(MAX_LIVE_IMPORT_SIZE + 20));
+
+  await runWithoutTriggers(() => importFiles(mio, file, '2,020 records imported'));
+  await expect(getTimelineRows(ken).first()).toContainText('21:05', SERVER_TIMEOUT);
 });
 
 test('a file in Shift_JIS is refused with its cause', async ({ openHome }) => {

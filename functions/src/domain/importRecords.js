@@ -4,6 +4,13 @@ export const IMPORT_SOURCES = ['piyolog', 'huckleberry'];
 export const MAX_IMPORT_CHUNK_SIZE = 400;
 export const UNDO_TIMEOUT_SECONDS = 540;
 
+/**
+ * A listener keeps its documents in memory, and downloads its last minutes again on each start. So
+ * an import of more records than this bypasses the listeners, and ends by raising `cacheVersion`,
+ * which makes each phone download its history in pages.
+ */
+export const MAX_LIVE_IMPORT_SIZE = 2000;
+
 const INSTANT_RANGE = { min: Date.UTC(2000, 0), max: Date.UTC(2100, 0) };
 const UTC_OFFSET_RANGE = { min: -720, max: 840 };
 const DATE_PATTERN = /^20\d{2}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
@@ -92,6 +99,10 @@ export function findInvalidField(collection, record) {
 export function pickImportFields(collection, record) {
   const names = Object.keys(FIELD_VALIDATORS[collection]);
   return Object.fromEntries(names.map((name) => [name, record[name]]));
+}
+
+export function isBulkImport({ recordCount }) {
+  return recordCount > MAX_LIVE_IMPORT_SIZE;
 }
 
 export function canUndoImport({ createdBy }, { uid, memberIds }) {

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
 import { assertArgument, parseText } from '../common/arguments.js';
 import { createRefusal, defineCallable } from '../common/callable.js';
 import { firestore, getFamilyRef, getSyncFields } from '../common/firestore.js';
@@ -6,6 +7,7 @@ import { FAMILY_COLLECTIONS } from '../domain/collections.js';
 import {
   findInvalidField,
   IMPORT_COLLECTIONS,
+  isBulkImport,
   MAX_IMPORT_CHUNK_SIZE,
   pickImportFields,
 } from '../domain/importRecords.js';
@@ -13,6 +15,9 @@ import { readOwnImport } from './importDocuments.js';
 
 const MAX_SOURCE_KEY_LENGTH = 200;
 const DOCUMENT_ID_LENGTH = 32;
+
+/** Earlier than any cursor, so no listener matches it. See MAX_LIVE_IMPORT_SIZE. */
+const BULK_SYNCED_AT = Timestamp.fromMillis(-1000);
 
 function parseRecord(record, index) {
   const { collection, sourceKey, fields } = record ?? {};
@@ -79,6 +84,7 @@ export const addImportRecords = defineCallable((uid, { familyId, importId, ...da
         familyId,
         deleted: false,
         ...getSyncFields(),
+        ...(isBulkImport(importData) && { syncedAt: BULK_SYNCED_AT }),
       });
     }
     const addedCount = importData.addedCount + newRecords.length;

@@ -1,6 +1,6 @@
 import { assertDocumentId } from '../common/arguments.js';
 import { createRefusal } from '../common/callable.js';
-import { getFamilyRef } from '../common/firestore.js';
+import { getFamilyRef, getSyncFields } from '../common/firestore.js';
 import { readFamilyAsMember } from '../common/membership.js';
 
 // An `imports` document has the status 'running', then 'complete', and 'undoing' until it is deleted.
@@ -26,6 +26,13 @@ export async function readOwnImport(transaction, request) {
     throw createRefusal('permission-denied', 'notImporter', 'createdBy is not the caller.');
   }
   return result;
+}
+
+export function incrementCacheVersion(transaction, familyId, family) {
+  transaction.update(getFamilyRef(familyId), {
+    cacheVersion: family.cacheVersion + 1,
+    ...getSyncFields(family),
+  });
 }
 
 /** Returns the snapshots of a child's imports. */

@@ -5,7 +5,7 @@ import {
   IMPORT_COLLECTIONS,
   UNDO_TIMEOUT_SECONDS,
 } from '../domain/importRecords.js';
-import { getImportsRef, readImport } from './importDocuments.js';
+import { getImportsRef, incrementCacheVersion, readImport } from './importDocuments.js';
 
 const PAGE_SIZE = 250;
 
@@ -55,10 +55,7 @@ export const undoImport = defineCallable(
     await firestore.runTransaction(async (transaction) => {
       const family = (await transaction.get(familyRef)).data();
       transaction.delete(getImportsRef(familyId).doc(importId));
-      transaction.update(familyRef, {
-        cacheVersion: family.cacheVersion + 1,
-        ...getSyncFields(family),
-      });
+      incrementCacheVersion(transaction, familyId, family);
     });
     return {};
   },

@@ -1,5 +1,6 @@
 import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { adminFirestore, getAdminCollection, readServerDocuments } from '../../../dev/seed/admin';
+import { MAX_LIVE_IMPORT_SIZE } from '../../../functions/src/domain/importRecords';
 import { closeClients } from '../../support/emulatorClients';
 import { buildTestChild, createAccountId } from '../../support/factories';
 import { seedTestFamily } from '../../support/seedTestFamily';
@@ -148,6 +149,40 @@ describe('an interrupted import', () => {
     const { ken, importId } = await interruptImport();
     const records = toRequestRecords(EVERY_KIND_LINES);
     await expectRefusal(ken.call(name, { importId, records }), 'notImporter');
+  });
+});
+
+describe('delivery to the phones', () => {
+  const BULK = { recordCount: MAX_LIVE_IMPORT_SIZE + 1 };
+  const readCacheVersion = async ({ id }) =>
+    (await adminFirestore.doc(`families/${id}`).get()).get('cacheVersion');
+
+  test("a bulk import is outside a new family's listener query, and raises cacheVersion once", async () => {
+    const { family, mio } = await createParents();
+    const { importId } = await mio.importLines([BOTTLE_LINE], BULK);
+    await mio.call('finishImport', { importId });
+
+    const events = getAdminCollection(family.id, 'careEvents');
+    const { size } = await events.where('syncedAt', '>=', new Date(0)).get();
+    expect([size, await readCacheVersion(family)]).toEqual([0, 2]);
+  });
+
+  test('an interrupted bulk import is delivered when any later import finishes', async () => {
+    const { family, mio, ken } = await createParents();
+    const importId = await mio.startImport(BULK);
+    await mio.call('addImportRecords', { importId, records: toRequestRecords([BOTTLE_LINE]) });
+    await ken.importLines([BOTTLE_LINE]);
+    expect(await readCacheVersion(family)).toBe(2);
+  });
+
+  test.each([
+    ['is small', [BOTTLE_LINE, '10:00   お風呂'], {}],
+    ['adds nothing', [BOTTLE_LINE], BULK],
+  ])('cacheVersion stays when the import %s', async (_name, lines, values) => {
+    const { family, mio } = await createParents();
+    await mio.importLines([BOTTLE_LINE]);
+    await mio.importLines(lines, values);
+    expect(await readCacheVersion(family)).toBe(1);
   });
 });
 
