@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARE_TYPES } from '../../constants/careTypes';
+import { HEALTH_ICONS } from '../../constants/health';
+import { MEMORY_KINDS } from '../../constants/memories';
 import { SPACING } from '../../constants/theme';
 import { formatNumber } from '../../i18n/formatters';
 import { countRecordsByKind } from '../../utils/import/importPreview';
@@ -8,9 +10,9 @@ import AppText from '../common/AppText';
 import IconCircle from '../common/IconCircle';
 
 const COLLECTION_ICONS = {
-  growthEntries: { icon: 'ruler', tone: 'diaper' },
-  illnessEntries: { icon: 'thermometer', tone: 'food' },
-  memories: { icon: 'star-outline', tone: 'bottle' },
+  growthEntries: HEALTH_ICONS.growth,
+  illnessEntries: HEALTH_ICONS.illness,
+  memories: MEMORY_KINDS.achievement,
 };
 
 export default function ImportCounts({ records }) {

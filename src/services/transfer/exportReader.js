@@ -1,7 +1,7 @@
 import { PHOTOS_PER_EXPORT_FILE } from '../../constants/transfer';
 import { selectIsRangeComplete, selectRecords } from '../../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
-import { getPhotoId } from '../../utils/memories';
+import { getPhotoId, sortMemories } from '../../utils/memories';
 import { getTimeField } from '../../utils/partitions';
 import { logError } from '../errorService';
 import { getPhotoPath } from '../photos/photoFiles';
@@ -24,9 +24,7 @@ export function selectHasAllRecords(state) {
 
 /** Returns the memories that have a photo, oldest first, so that a part keeps its photos. */
 function selectPhotoMemories(state) {
-  return selectRecords(state, 'memories')
-    .filter(getPhotoId)
-    .sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
+  return sortMemories(selectRecords(state, 'memories').filter(getPhotoId));
 }
 
 export const selectPhotoCount = (state) => selectPhotoMemories(state).length;

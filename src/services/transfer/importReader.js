@@ -53,7 +53,7 @@ export async function parseInputs(inputs, { dateOrder, signal, onProgress }) {
     for (const row of file.rows) {
       collector.addRow({ ...row, fileIndex });
       if (performance.now() - sliceStart > TIME_SLICE_MS) {
-        onProgress((fileIndex + (row.line ?? 0) / file.lineCount) / inputs.length);
+        onProgress((fileIndex + (row.progress ?? row.line / file.lineCount)) / inputs.length);
         await yieldToEventLoop();
         sliceStart = performance.now();
       }

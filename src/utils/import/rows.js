@@ -9,7 +9,8 @@ import { appendListItems } from '../textLists';
 // - 'skip': `{ reason }`
 // - 'child': `{ name, date, age }`, from the heading of a day
 // - 'notice': `{ notice, date }`, which the preview mentions
-// - 'progress': no content and no `line`; it lets the caller pause during a long first pass
+// - 'progress': no content; it lets the caller pause during a first pass over the file
+// A reader that makes two passes gives each row a `progress` from 0 to 1.
 
 const createRecordRow = (collection, fields) => ({ role: 'record', collection, fields });
 

@@ -106,6 +106,14 @@ test.each([
   expect(sleep.endAt - sleep.startAt).toBe(minutes * MINUTE_MS);
 });
 
+test('notes of many lines keep their text and the later line numbers in a long file', () => {
+  const note = Array.from({ length: 7 }, () => 'line').join('\n');
+  const rows = Array.from({ length: 300 }, (_, index) => `Bath,${START},,,${index},,,"${note}"`);
+  const { careEvents, skippedRows } = parseRows(...rows, 'Bath,never');
+  expect(careEvents.filter((event) => event.note.endsWith(note))).toHaveLength(300);
+  expect(skippedRows).toMatchObject([{ line: 2102, text: 'Bath,never' }]);
+});
+
 describe('a file that was saved again', () => {
   const respellDates = (format) =>
     TEXT.replace(/(\d{4})-(\d\d)-(\d\d) (\d\d):(\d\d)/g, (_text, ...parts) =>

@@ -22,7 +22,7 @@ export function* readHuckleberryRows(lines, { startIndex, dateOrder }) {
     const { cells, line } = tableRow;
     const [start, end] = [cells.start, cells.end].map((text) => readDateCell(text, line));
     tableRows.push({ ...tableRow, start, end });
-    yield { role: 'progress' };
+    yield { role: 'progress', progress: line / lines.length / 2 };
   }
   const dateTimes = tableRows.flatMap(({ start, end }) => [start, end]).filter(Boolean);
   const orderIndex = findDateOrderIndex(dateTimes, dateOrder);
@@ -51,6 +51,8 @@ export function* readHuckleberryRows(lines, { startIndex, dateOrder }) {
   }
 
   for (const tableRow of tableRows) {
-    yield* readRow(tableRow).map((row) => ({ ...row, line: tableRow.line, text: tableRow.text }));
+    const { line, text } = tableRow;
+    const progress = (1 + line / lines.length) / 2;
+    yield* readRow(tableRow).map((row) => ({ ...row, line, text, progress }));
   }
 }

@@ -16,6 +16,9 @@ const OPTIONAL_COLUMNS = ['duration', 'notes'];
 const HEADER_PATTERNS = [/start[\s_-]?condition/i, /start[\s_-]?location/i];
 const DELIMITERS = [',', ';', '\t', '|'];
 
+/** Papa Parse is synchronous, so it gets a block of lines at a time. */
+const BLOCK_LINE_COUNT = 500;
+
 /** Returns a title or a keyword without its case, width, spaces and punctuation. */
 export function toKeyword(text) {
   return foldWidth(text)
@@ -40,14 +43,33 @@ function findColumnIndexes(header) {
   });
 }
 
-/** Returns each row's first line number, and one more for the end. A cell can span lines. */
-function listLineNumbers(rows, firstLine) {
-  const lineNumbers = [firstLine];
-  for (const cells of rows) {
-    const lineCount = cells.join('').split('\n').length;
-    lineNumbers.push(lineNumbers.at(-1) + lineCount);
+/** Parses from `lines[index]` to the end of a block, or further if a quoted cell crosses it. */
+function parseBlock(lines, index, delimiter, size = BLOCK_LINE_COUNT) {
+  const text = lines.slice(index, index + size).join('\n');
+  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+  return errors[0]?.code === 'MissingQuotes' && index + size < lines.length
+    ? parseBlock(lines, index, delimiter, size * 2)
+    : { data, error: errors[0], size };
+}
+
+/** Yields `{ line, text, values }` for each CSV row. A row can span several lines. */
+function* readCsvRows(lines, startIndex) {
+  const { delimiter } = Papa.parse(lines[startIndex], { delimitersToGuess: DELIMITERS }).meta;
+  for (let blockIndex = startIndex; blockIndex < lines.length;) {
+    const { data, error, size } = parseBlock(lines, blockIndex, delimiter);
+    let index = blockIndex;
+    for (const [rowIndex, values] of data.entries()) {
+      const line = index + 1;
+      // An unbalanced quote swallows the rows that follow, so none of them can be trusted.
+      if (rowIndex === error?.row) {
+        throw new ImportError('brokenQuotes', `Line ${line}: ${error.message}.`, { line });
+      }
+      const lineCount = values.join('').split('\n').length;
+      yield { line, text: lines.slice(index, index + lineCount).join('\n'), values };
+      index += lineCount;
+    }
+    blockIndex += size;
   }
-  return lineNumbers;
 }
 
 /**
@@ -55,33 +77,18 @@ function listLineNumbers(rows, firstLine) {
  * hasExtraCells }`, where `cells` has the keys of COLUMN_TITLES.
  */
 export function* readTable(lines, startIndex) {
-  const { delimiter } = Papa.parse(lines[startIndex], { delimitersToGuess: DELIMITERS }).meta;
-  const { data, errors } = Papa.parse(lines.slice(startIndex).join('\n'), {
-    delimiter,
-    newline: '\n',
-  });
-  const lineNumbers = listLineNumbers(data, startIndex + 1);
-  // An unbalanced quote swallows the rows that follow, so none of them can be trusted.
-  if (errors.length > 0) {
-    const line = lineNumbers[errors[0].row];
-    throw new ImportError('brokenQuotes', `Line ${line}: ${errors[0].message}.`, { line });
-  }
-
-  const [header] = data;
+  const rows = readCsvRows(lines, startIndex);
+  const header = rows.next().value.values;
   const columnIndexes = findColumnIndexes(header);
-  for (const [rowIndex, values] of data.entries()) {
+  const isFilled = (value) => value.trim() !== '';
+
+  for (const { line, text, values } of rows) {
     const cells = Object.fromEntries(
       columnIndexes.map(([name, index]) => [name, values[index]?.trim() ?? '']),
     );
-    const isHeader = toKeyword(cells.type) === 'type';
-    if (!isHeader && values.some((value) => value.trim() !== '')) {
-      const line = lineNumbers[rowIndex];
-      yield {
-        line,
-        text: lines.slice(line - 1, lineNumbers[rowIndex + 1] - 1).join('\n'),
-        cells,
-        hasExtraCells: values.slice(header.length).some((value) => value.trim() !== ''),
-      };
+    const isRepeatedHeader = toKeyword(cells.type) === 'type';
+    if (!isRepeatedHeader && values.some(isFilled)) {
+      yield { line, text, cells, hasExtraCells: values.slice(header.length).some(isFilled) };
     }
   }
 }
