@@ -7,6 +7,8 @@ defineScreenshots('export', async ({ seedGeneratedFamily, openHome, capture, tra
   const pressOption = (key) => page.getByRole('button', { name: translate(key) }).click();
 
   await openRoute(page, 'Export');
+  await page.getByText(translate('export.privacy')).waitFor();
+  await page.getByText(translate('sync.historyGap')).waitFor({ state: 'hidden' });
   await capture(page, 'options');
 
   await setOffline(page, true);
