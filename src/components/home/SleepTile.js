@@ -111,8 +111,9 @@ const styles = StyleSheet.create({
   stopBadge: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm + 2,
+    gap: SPACING.xs / 2,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
