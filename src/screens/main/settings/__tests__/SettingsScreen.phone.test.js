@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { createFakePushService } from '../../../../../dev/fakePushService';
 import { PARENT_COLOURS } from '../../../../../functions/src/domain/parentColours';
 import {
   applyChange,
@@ -15,6 +16,10 @@ import { usePreferencesStore } from '../../../../stores/preferencesStore';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const getColour = (name) => PARENT_COLOURS.find((colour) => colour.name === name).light;
+
+function turnOff(label) {
+  return applyChange(() => fireEvent(screen.getByLabelText(label), 'valueChange', false));
+}
 
 async function renderSettings(options) {
   const app = await renderApp(options);
@@ -158,6 +163,29 @@ describe('family ID', () => {
   });
 });
 
+describe('vaccine reminders', () => {
+  test('Allow prompts for permission, and reminders are scheduled', async () => {
+    const { services } = await renderSettings();
+    await press('Allow');
+    expect(services.push.scheduled).not.toEqual([]);
+    expect(screen.queryByRole('button', { name: 'Allow' })).not.toBeOnTheScreen();
+  });
+
+  test('a denied permission shows a banner', async () => {
+    await renderSettings({ push: createFakePushService({ permissionStatus: 'denied' }) });
+    expect(screen.getByText(/^Reminders are off for Futaba/)).toBeOnTheScreen();
+  });
+
+  test('turning both switches off cancels them', async () => {
+    const push = createFakePushService({ permissionStatus: 'granted' });
+    await renderSettings({ push });
+    expect(push.scheduled).not.toEqual([]);
+    await turnOff('Vaccines, a week ahead');
+    await turnOff('Vaccines, on the day');
+    expect(push.scheduled).toEqual([]);
+  });
+});
+
 describe('preferences', () => {
   test.each([
     ['Vaccines, a week ahead', 'isVaccineAdvanceReminderEnabled'],
@@ -165,7 +193,7 @@ describe('preferences', () => {
     ['Thank-yous', 'isThankYouAlertEnabled'],
   ])('the switch "%s" turns off only %s', async (label, preference) => {
     await renderSettings();
-    await applyChange(() => fireEvent(screen.getByLabelText(label), 'valueChange', false));
+    await turnOff(label);
     expect(usePreferencesStore.getState()).toEqual({
       ...usePreferencesStore.getInitialState(),
       [preference]: false,
