@@ -15,23 +15,17 @@ export function buildRecordsInEveryCollection({ mioId, kenId }) {
   );
 }
 
-/** Returns the documents at any depth under `reference`, whichever collections exist. */
-async function readDescendants(reference) {
-  const documents = [];
-  for (const collection of await reference.listCollections()) {
-    // Unlike a query, listDocuments includes missing documents that have subcollections.
-    for (const child of await collection.listDocuments()) {
-      const [snapshot, descendants] = await Promise.all([child.get(), readDescendants(child)]);
-      documents.push(...(snapshot.exists ? [snapshot] : []), ...descendants);
-    }
-  }
-  return documents;
+/** Returns `{ [path]: data }` for every collection that exists directly under `parent`. */
+async function readCollections(parent) {
+  const results = await Promise.all((await parent.listCollections()).map((item) => item.get()));
+  return Object.fromEntries(
+    results.flatMap(({ docs }) => docs.map((snapshot) => [snapshot.ref.path, snapshot.data()])),
+  );
 }
 
-/** Returns `{ [path]: data }` for everything under a family. */
-export async function readFamilyTree(familyId) {
-  const snapshots = await readDescendants(adminFirestore.doc(`families/${familyId}`));
-  return Object.fromEntries(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
+/** Also finds the collections of a family whose own document is deleted. */
+export function readFamilyTree(familyId) {
+  return readCollections(adminFirestore.doc(`families/${familyId}`));
 }
 
 /**
@@ -39,14 +33,14 @@ export async function readFamilyTree(familyId) {
  * and under `familyIds`.
  */
 export async function findPathsContaining(text, familyIds) {
-  const documents = Object.assign({}, ...(await Promise.all(familyIds.map(readFamilyTree))));
-  for (const collection of await adminFirestore.listCollections()) {
-    const { docs } = await collection.get();
-    docs.forEach((snapshot) => (documents[snapshot.ref.path] = snapshot.data()));
-  }
-  return Object.keys(documents).filter((path) =>
-    JSON.stringify([path, documents[path]]).includes(text),
-  );
+  const trees = await Promise.all([
+    readCollections(adminFirestore),
+    ...familyIds.map(readFamilyTree),
+  ]);
+  return trees
+    .flatMap(Object.entries)
+    .filter((entry) => JSON.stringify(entry).includes(text))
+    .map(([path]) => path);
 }
 
 export async function readAdminDocument(path) {
