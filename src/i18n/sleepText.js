@@ -3,12 +3,16 @@ import i18next from '.';
 
 /** Formats two dates, and names a shared year once. */
 export function formatDateSpan(firstDate, lastDate) {
-  const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
-  return i18next.t(isSameYear ? 'sleepTraining.dateSpan' : 'sleepTraining.span', {
-    start: formatDate(firstDate),
-    end: formatDate(lastDate),
-    shortStart: formatDate(firstDate, 'short'),
-    shortEnd: formatDate(lastDate, 'short'),
+  if (firstDate.slice(0, 4) !== lastDate.slice(0, 4)) {
+    return i18next.t('sleepTraining.span', {
+      start: formatDate(firstDate),
+      end: formatDate(lastDate),
+    });
+  }
+  return i18next.t('sleepTraining.dateSpan', {
+    start: formatDate(firstDate, 'short'),
+    end: formatDate(lastDate, 'short'),
+    year: firstDate.slice(0, 4),
   });
 }
 
