@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 export const useSessionStore = create(() => ({
-  /** 'starting', 'signedOut', 'findingFamily', 'noFamily' or 'inFamily'. */
+  /** 'starting', 'signedOut', 'findingFamily', 'noFamily', 'inFamily', 'deletingAccount' or 'deletingFamily'. */
   status: 'starting',
   uid: null,
   familyId: null,

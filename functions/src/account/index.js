@@ -1,3 +1,3 @@
 export { continueDeletion } from './continueDeletion.js';
 export { deleteAccount } from './deleteAccount.js';
-export { finishAbandonedDeletions } from './finishAbandonedDeletions.js';
+export { finishAbandonedDeletion } from './finishAbandonedDeletion.js';

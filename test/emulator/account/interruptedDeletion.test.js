@@ -77,19 +77,30 @@ test('a deletion interrupted after the Auth account was removed still removes th
   expect(await readAdminDocument(`users/${client.uid}`)).toBeUndefined();
 });
 
-test('the hourly job finishes a deletion only once it is an hour old', async () => {
-  const { family, mio } = await interruptDeletion('deleteAccount', { hasPartner: false });
-  // The emulators run no schedules, so the handler runs in this process.
-  process.env.GCLOUD_PROJECT = PROJECT_ID;
-  const { finishAbandonedDeletions } = require('../../../functions/src/account');
+describe('a deletion that no phone continues', () => {
+  // The emulator does not deliver a failed event again, so the handler runs in this process.
+  function redeliverEvent(uid) {
+    process.env.GCLOUD_PROJECT = PROJECT_ID;
+    const { finishAbandonedDeletion } = require('../../../functions/src/account');
+    const data = { before: new Map(), after: new Map([['deletionStartedAt', Date.now()]]) };
+    return finishAbandonedDeletion.run({ params: { uid }, data });
+  }
 
-  await finishAbandonedDeletions.run();
-  expect(await hasAuthAccount(mio.uid)).toBe(true);
+  afterAll(() => deleteApp(getApp()));
 
-  await adminFirestore.doc(`users/${mio.uid}`).update({ deletionStartedAt: Date.now() - HOUR_MS });
-  await finishAbandonedDeletions.run();
-  await deleteApp(getApp());
+  test('is left to the phone at first', async () => {
+    const { mio } = await interruptDeletion('deleteAccount', { hasPartner: false });
+    await expect(redeliverEvent(mio.uid)).rejects.toThrow('can still be running');
+    expect(await hasAuthAccount(mio.uid)).toBe(true);
+  });
 
-  expect(await findPathsContaining(family.id, [family.id])).toEqual([]);
-  expect(await hasAuthAccount(mio.uid)).toBe(false);
+  test('is finished by a later delivery of its event', async () => {
+    const { family, mio } = await interruptDeletion('deleteAccount', { hasPartner: false });
+    await adminFirestore
+      .doc(`users/${mio.uid}`)
+      .update({ deletionStartedAt: Date.now() - HOUR_MS });
+    await redeliverEvent(mio.uid);
+    expect(await findPathsContaining(family.id, [family.id])).toEqual([]);
+    expect(await hasAuthAccount(mio.uid)).toBe(false);
+  });
 });

@@ -32,6 +32,17 @@ function createProcessStorage(disk, onOperationSaved) {
   return storage;
 }
 
+/** A restart terminates the SDK, which rejects a connection reset that is in progress. */
+function ignoreResetAfterKill(remote) {
+  const resetConnection = () =>
+    remote.resetConnection().catch((error) => {
+      if (error.code !== 'failed-precondition') {
+        throw error;
+      }
+    });
+  return { ...remote, resetConnection };
+}
+
 /** A phone that runs the real sync code behind its own proxies, disk and clock. */
 export async function startPhone({ name, uid, familyId, clockSkewMs, onOperationSaved }) {
   const ports = getPorts();
@@ -74,6 +85,7 @@ export async function startPhone({ name, uid, familyId, clockSkewMs, onOperation
         familyId,
         storage,
         getNow: phone.getNow,
+        wrapRemote: ignoreResetAfterKill,
         ports: { ...ports, firestore: proxies.firestore.port, functions: proxies.functions.port },
       });
       phone.client.engine.setNetworkConnected(isNetworkConnected);
