@@ -14,15 +14,17 @@ import FigureCard from './FigureCard';
 function ChangeRow({ name, current, previous, format = formatNumber }) {
   const { t } = useTranslation();
   return (
-    <View testID="change-row" accessible style={styles.row}>
-      <View style={styles.texts}>
-        <AppText weight="semibold">{name}</AppText>
-        <AppText size="small" color="textMuted">
-          {t('balance.change.values', { previous: format(previous), current: format(current) })}
+    <View testID="change-row" accessible>
+      <View style={styles.row}>
+        <AppText weight="semibold" style={styles.name}>
+          {name}
+        </AppText>
+        <AppText weight="bold" isTabular>
+          {formatSigned(current - previous, format)}
         </AppText>
       </View>
-      <AppText weight="bold" isTabular>
-        {formatSigned(current - previous, format)}
+      <AppText size="small" color="textMuted">
+        {t('balance.change.values', { previous: format(previous), current: format(current) })}
       </AppText>
     </View>
   );
@@ -85,5 +87,5 @@ export default function ChangeCard({ summary, period, now }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  texts: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -68,7 +68,7 @@ export default function ThankYouSheet({ route }) {
     const thankYou = createThankYou({ toId: partner.id, note, refId, subject });
     playLogFeedback();
     showToast({
-      message: t('thanks.sentTo', { recipient: partner.displayName }),
+      message: t('thanks.sent', { recipient: partner.displayName }),
       actions: [{ label: t('common.undo'), onPress: () => deleteThankYou(thankYou) }],
     });
   }

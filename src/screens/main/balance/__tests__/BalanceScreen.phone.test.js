@@ -126,9 +126,9 @@ describe('periods', () => {
       buildChore(ids.mioId, 500, { at: NOW - DAY_MS + HOUR_MS }),
     ]);
     const [powerRow, mioRow, kenRow] = getRows('change-row');
-    expect(powerRow).toHaveTextContent('Team powerFrom 8 to 26+18');
-    expect(mioRow).toHaveTextContent('MioFrom 1 h 20 min to 1 h−20 min');
-    expect(kenRow).toHaveTextContent('KenFrom 0 min to 30 min+30 min');
+    expect(powerRow).toHaveTextContent('Team power+18From 8 to 26');
+    expect(mioRow).toHaveTextContent('Mio−20 minFrom 1 h 20 min to 1 h');
+    expect(kenRow).toHaveTextContent('Ken+30 minFrom 0 min to 30 min');
   });
 
   test('the week starts on Monday', async () => {
