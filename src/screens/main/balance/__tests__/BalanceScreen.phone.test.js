@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildChoreLog, buildThankYou } from '../../../../../test/support/balanceFactories';
 import { getRows, putRecord } from '../../../../../test/support/balanceScreens';
 import {
@@ -24,6 +24,9 @@ async function renderBalance(listChores = () => [], options) {
 }
 
 const expectLabel = (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen();
+
+/** A tab's role differs between iOS and Android, and its label does not. */
+const pressHomeTab = () => applyChange(() => fireEvent.press(screen.getByLabelText('Home')));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -168,7 +171,7 @@ test('a tap on Home computes no summary', async () => {
   const summarizeBalance = jest.spyOn(balanceSummary, 'summarizeBalance');
   await renderBalance(listSharedChores);
   expect(summarizeBalance).toHaveBeenCalled();
-  await press('Home');
+  await pressHomeTab();
   summarizeBalance.mockClear();
   await press(/^Log diaper/);
   expect(summarizeBalance).not.toHaveBeenCalled();
@@ -176,7 +179,7 @@ test('a tap on Home computes no summary', async () => {
 
 test('the screen has its content when another route navigates back to it', async () => {
   await renderBalance(listSharedChores);
-  await press('Home');
+  await pressHomeTab();
   await openRoute('Tabs', { screen: 'Balance' });
   expectLabel('Share of the work: Mio 67%, Ken 33%');
 });
