@@ -4,23 +4,28 @@ import { writeFamilyWithoutTriggers } from '../../dev/seed/writeFamily';
 import { TRANSLATIONS } from '../../src/i18n/translations';
 import { toDateString, toInstant } from '../../src/utils/dates';
 import { createFamilyIdentity } from '../../test/support/factories';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { findLayoutProblems, setLargeText } from './pageAudit';
 
 export const SCREENSHOT_DIRECTORY = resolve(__dirname, '../../build/screenshots');
 
-const ALL_VARIANTS = ['en', 'ja'].flatMap((language) =>
-  ['light', 'dark'].flatMap((colorScheme) =>
-    [390, 320].map((width) => ({ language, colorScheme, width })),
+const ALL_VARIANTS = [
+  ...['en', 'ja'].flatMap((language) =>
+    ['light', 'dark'].flatMap((colorScheme) =>
+      [390, 320].map((width) => ({ language, colorScheme, width })),
+    ),
   ),
-);
+  { language: 'en', colorScheme: 'light', width: 390, hasLargeText: true },
+];
 const HEIGHTS_BY_WIDTH = { 390: 844, 320: 640 };
 const RENDER_DELAY_MS = 400;
 
-const getVariantName = ({ language, colorScheme, width }) => `${language}-${colorScheme}-${width}`;
+const getVariantName = ({ language, colorScheme, width, hasLargeText }) =>
+  hasLargeText ? 'large-text' : `${language}-${colorScheme}-${width}`;
 
 /**
  * Runs `scenario` once for each language, theme and width, each a test titled
- * `<group> <language>-<theme>-<width>`. It gets:
+ * `<group> <language>-<theme>-<width>`, and once as `<group> large-text`. It gets:
  * - `openPhone` and `openHome`, as in end-to-end tests, set to the variant and to `now`
  * - `capture(page, name)`, and `translate(key)` for a text without placeholders
  * - `seedGeneratedFamily(options)`, `language`, and `now`, which is 13:05 yesterday
@@ -58,7 +63,10 @@ export function defineScreenshots(group, scenario) {
             getVariantName(variant),
             `${group}-${name}.png`,
           );
+          await page.evaluate(setLargeText, Boolean(variant.hasLargeText));
           await page.screenshot({ path });
+          expect.soft(await page.evaluate(findLayoutProblems), name).toEqual([]);
+          await page.evaluate(setLargeText, false);
         },
       });
     });

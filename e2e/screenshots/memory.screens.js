@@ -1,10 +1,10 @@
 import { resolve } from 'node:path';
-import { waitUntilBackfilled } from '../../benchmarks/support/fixtures';
 import { drawMemoryPhoto } from '../../dev/seed/drawMemoryPhoto';
 import { seedTestFamily } from '../../test/support/seedTestFamily';
 import { getButton, openRoute, setOffline } from '../support/actions';
 import { choosePhoto, getMemoryCards } from '../support/memoryPhotos';
 import { captureSharedFile, printToPdf } from '../support/pdf';
+import { waitUntilBackfilled } from '../support/fixtures';
 import { defineScreenshots, SCREENSHOT_DIRECTORY } from './capture';
 
 const waitForPhoto = (scope) => scope.locator('img').first().waitFor({ state: 'attached' });
