@@ -11,6 +11,7 @@ export function createFakePushService({
     permissionStatus,
     promptAnswer,
     registerCount: 0,
+    dismissCount: 0,
     openSettingsCount: 0,
     scheduled: [],
 
@@ -35,6 +36,10 @@ export function createFakePushService({
 
     async openSettings() {
       service.openSettingsCount += 1;
+    },
+
+    async dismissAll() {
+      service.dismissCount += 1;
     },
 
     subscribeToOpens(onOpen) {

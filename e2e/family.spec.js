@@ -1,14 +1,7 @@
 import { createAccountId } from '../test/support/factories';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, pickDate } from './support/actions';
+import { getButton, joinFamily, pickDate } from './support/actions';
 import { expect, test, waitUntilSynced } from './support/fixtures';
-
-async function joinFamily(page, displayName, code) {
-  await page.getByRole('button', { name: /^Join your partner/ }).click();
-  await page.getByLabel('Your name').fill(displayName);
-  await page.getByLabel('Family ID').fill(code);
-  await getButton(page, 'Join family').click();
-}
 
 test('acceptance 1: a parent joins with the code in lowercase and sees the children', async ({
   openPhone,

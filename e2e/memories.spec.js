@@ -1,5 +1,4 @@
 import { decode } from 'jpeg-js';
-import { waitUntilBackfilled } from '../benchmarks/support/fixtures';
 import { readServerDocuments } from '../dev/seed/admin';
 import { drawMemoryPhoto } from '../dev/seed/drawMemoryPhoto';
 import { HOUR_MS } from '../src/constants/time';
@@ -12,7 +11,7 @@ import {
 } from '../test/support/memoryFactories';
 import { seedTestFamily } from '../test/support/seedTestFamily';
 import { getButton, openRoute, openTab, restartOffline, setOffline } from './support/actions';
-import { expect, test, waitUntilSynced } from './support/fixtures';
+import { expect, test, waitUntilSynced, waitUntilBackfilled } from './support/fixtures';
 import { choosePhoto, getMemoryCards } from './support/memoryPhotos';
 import { captureSharedFile, printToPdf } from './support/pdf';
 

@@ -9,7 +9,7 @@ import {
 } from '../test/support/deletionSupport';
 import { createAccountId, createFamilyIdentity } from '../test/support/factories';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, getTimelineRows, openTab, setOffline } from './support/actions';
+import { getButton, joinFamily, getTimelineRows, openTab, setOffline } from './support/actions';
 import { expect, signIn, test, waitUntilSynced } from './support/fixtures';
 
 const DELETE_LABEL = 'Delete account and data';
@@ -39,14 +39,6 @@ async function confirmDeparture(page, label, confirmLabel) {
 async function logDiaper(page) {
   await page.getByRole('button', { name: /^Log diaper/ }).click();
   await expect(getTimelineRows(page).filter({ hasText: 'Diaper' }).first()).toBeVisible();
-}
-
-async function joinFamily(page, displayName, code) {
-  await page.getByRole('button', { name: /^Join your partner/ }).click();
-  await page.getByLabel('Your name').fill(displayName);
-  await page.getByLabel('Family ID').fill(code);
-  await getButton(page, 'Join family').click();
-  await waitUntilSynced(page);
 }
 
 /** Returns the phone's storage keys whose key or value contains `text`. */
@@ -113,6 +105,7 @@ test('a parent leaves, shows as a former member, and rejoins with the new ID', a
   const code = await ken.getByTestId('family-code').innerText();
   expect(code).not.toBe(family.code);
   await joinFamily(mio, 'Mio', code);
+  await waitUntilSynced(mio);
   await expect(getTimelineRows(mio).getByRole('img', { name: 'Mio' })).toBeVisible();
   await expect(ken.getByText('Your partner', { exact: true })).toBeVisible();
 });
@@ -130,6 +123,7 @@ test('a former member deletes the account, and the new partner’s phone drops t
   await getHeading(mio, 'Set up your family').waitFor();
   const yui = await openPhone(createAccountId());
   await joinFamily(yui, 'Yui', (await readAdminDocument(`families/${family.id}`)).code);
+  await waitUntilSynced(yui);
   await expect(getTimelineRows(yui)).toHaveCount(1);
 
   await confirmDeparture(mio, DELETE_LABEL, 'Delete permanently');

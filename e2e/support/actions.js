@@ -62,3 +62,10 @@ export async function restartOffline(page) {
     await setOffline(page, false);
   };
 }
+
+export async function joinFamily(page, displayName, code) {
+  await page.getByRole('button', { name: /^Join your partner/ }).click();
+  await page.getByLabel('Your name').fill(displayName);
+  await page.getByLabel('Family ID').fill(code);
+  await getButton(page, 'Join family').click();
+}

@@ -19,6 +19,19 @@ export async function waitUntilSynced(page) {
   });
 }
 
+/** Also waits for the whole history, for as long as the test's own timeout allows. */
+export async function waitUntilBackfilled(page) {
+  await waitUntilSynced(page);
+  await page.waitForFunction(
+    () =>
+      Object.values(window.futaba.familyDataStore.getState().historyStarts).every(
+        (start) => start === 0,
+      ),
+    null,
+    { timeout: 0, polling: 500 },
+  );
+}
+
 /** Opens a browser context as one phone. `now` starts its clock at that instant. */
 export async function launchPhone(browser, { now, path = '/', ...contextOptions } = {}) {
   const context = await browser.newContext({

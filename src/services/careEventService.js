@@ -3,7 +3,7 @@ import { selectRecords } from '../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../stores/familyDataStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { createCareEventFields } from '../utils/careEvents';
-import { getUtcOffsetMinutes } from '../utils/dates';
+import { getEditedUtcOffset } from '../utils/dates';
 import { getSyncEngine } from './session/familySession';
 
 function isTrainingSleep(event) {
@@ -21,11 +21,8 @@ export function createCareEvent(values) {
   });
 }
 
-/** The stored UTC offset changes only with the time, so an edit abroad keeps the night bonus. */
 export function updateCareEvent(event, values) {
-  const { startAt = event.startAt } = values;
-  const utcOffsetMinutes =
-    startAt === event.startAt ? event.utcOffsetMinutes : getUtcOffsetMinutes(startAt);
+  const utcOffsetMinutes = getEditedUtcOffset(event, event.startAt, values.startAt);
   const fields = { ...values, utcOffsetMinutes };
   const isTraining = isTrainingSleep({ ...event, ...fields });
   getSyncEngine().updateRecord('careEvents', event, { ...fields, isTraining });

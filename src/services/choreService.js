@@ -1,5 +1,5 @@
 import { useSessionStore } from '../stores/sessionStore';
-import { getUtcOffsetMinutes } from '../utils/dates';
+import { getEditedUtcOffset, getUtcOffsetMinutes } from '../utils/dates';
 import { getSyncEngine } from './session/familySession';
 
 /** `values` are `choreTypeId`, `assigneeId`, `at` and `minutes`. Returns the new log. */
@@ -11,10 +11,8 @@ export function createChoreLog(values) {
   });
 }
 
-/** The stored UTC offset changes only with the time, so an edit abroad keeps the night bonus. */
 export function updateChoreLog(log, values) {
-  const utcOffsetMinutes =
-    values.at === log.at ? log.utcOffsetMinutes : getUtcOffsetMinutes(values.at);
+  const utcOffsetMinutes = getEditedUtcOffset(log, log.at, values.at);
   getSyncEngine().updateRecord('choreLogs', log, { ...values, utcOffsetMinutes });
 }
 

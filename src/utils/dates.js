@@ -57,3 +57,8 @@ export function getAge(birthDate, date) {
     addMonthsToDate(birthDate, calendarMonths) > date ? calendarMonths - 1 : calendarMonths;
   return { months, days: countDaysBetween(addMonthsToDate(birthDate, months), date) };
 }
+
+/** A log's stored offset changes only with its time, so an edit abroad keeps the night bonus. */
+export function getEditedUtcOffset(log, savedInstant, instant = savedInstant) {
+  return instant === savedInstant ? log.utcOffsetMinutes : getUtcOffsetMinutes(instant);
+}

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { hideToast } from '../../services/toastService';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
@@ -44,6 +46,7 @@ const TOAST_CONFIG = {
 };
 
 export default function ToastHost() {
+  useEffect(() => hideToast, []);
   const { bottom } = useSafeAreaInsets();
   return (
     <Toast

@@ -7,7 +7,7 @@ import { useOpenedAt } from '../../hooks/useOpenedAt';
 import { useReceivedThankYous } from '../../hooks/useReceivedThankYous';
 import { describeReceivedThankYous } from '../../i18n/balanceText';
 import { setThankYouStatuses } from '../../services/thankYouService';
-import { showToast } from '../../services/toastService';
+import { showToastWhenIdle } from '../../services/toastService';
 import { selectLatestRecord } from '../../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
 import { usePreferencesStore } from '../../stores/preferencesStore';
@@ -43,7 +43,7 @@ export default function ThankYouWatcher() {
     }
     setThankYouStatuses(received, ({ id }) => statuses[id] ?? 'announced');
     if (usePreferencesStore.getState().isThankYouAlertEnabled) {
-      showToast({
+      showToastWhenIdle({
         kind: 'info',
         message: describeReceivedThankYous(arrivals, getParent(arrivals[0].fromId).name),
         actions: [{ label: t('thanks.read'), onPress: () => navigation.navigate('ThankYous') }],

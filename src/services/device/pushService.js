@@ -67,6 +67,9 @@ export function createPushService() {
 
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
+    /** Removes delivered notifications, which name a child, from the notification tray. */
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
     /** Opens the app's page in the system settings, where a denied permission can be granted. */
     openSettings: () => Linking.openSettings(),
 

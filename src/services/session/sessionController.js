@@ -62,7 +62,7 @@ export function startSessionController() {
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
-      getSyncEngine()?.reconnectIfOffline();
+      getSyncEngine()?.reconnectIfStale();
     }
   });
 

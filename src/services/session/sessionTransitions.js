@@ -36,6 +36,7 @@ async function exitFamily(nextState) {
       openAppStorage().removeKeys([LAST_SESSION_KEY]),
       clearFamilyCache({ uid, familyId }),
       push.cancelAll(),
+      push.dismissAll(),
       sharing.clearExports(),
     ]).catch(logError);
   }

@@ -142,7 +142,7 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
     },
 
     /** Reconnects at once if the server is unreachable or the listeners are old. */
-    reconnectIfOffline() {
+    reconnectIfStale() {
       const isStale =
         store.getState().connection === 'offline' || getNow() - connectedAt > MAX_LISTENER_AGE_MS;
       if (isNetworkConnected && isStale) {

@@ -31,7 +31,7 @@ describe.each([
     const { services, setWorld } = await renderWithLocalData();
     await setWorld(change);
     expect(useFamilyDataStore.getState()).toEqual(useFamilyDataStore.getInitialState());
-    expect(services.push.scheduled).toEqual([]);
+    expect(services.push).toMatchObject({ scheduled: [], dismissCount: 1 });
     expect(services.sharing.clearExports).toHaveBeenCalled();
   });
 });

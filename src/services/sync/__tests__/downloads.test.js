@@ -156,7 +156,7 @@ test.each([
   const phone = await startEngine(server);
   const subscribeToFamily = jest.spyOn(server.remote, 'subscribeToFamily');
   await advanceTime(durationMs);
-  phone.engine.reconnectIfOffline();
+  phone.engine.reconnectIfStale();
   await advanceTime();
   expect(subscribeToFamily).toHaveBeenCalledTimes(expected);
 });

@@ -8,16 +8,8 @@ import {
   press,
   renderApp,
 } from '../../../../../test/support/renderApp';
+import { queryTimelineRows, renderCareEvents } from '../../../../../test/support/renderCareEvents';
 import { DAY_MS, MINUTE_MS } from '../../../../constants/time';
-
-const getRows = () => screen.queryAllByTestId('care-event-row');
-
-function renderWithEvents(listEvents, options) {
-  const records = (ids) => ({
-    careEvents: listEvents(ids).map((values) => buildCareEvent({ loggerId: ids.mioId, ...values })),
-  });
-  return renderApp({ records, ...options });
-}
 
 describe('logging', () => {
   test('a day without records shows the empty state', async () => {
@@ -32,7 +24,7 @@ describe('logging', () => {
 
     fireEvent.press(screen.getByRole('button', { name: /^Log diaper/ }));
 
-    expect(within(getRows()[0]).getByText('Pending')).toBeOnTheScreen();
+    expect(within(queryTimelineRows()[0]).getByText('Pending')).toBeOnTheScreen();
   });
 
   test('a tap saves the event with the current time and logger', async () => {
@@ -59,7 +51,7 @@ describe('logging', () => {
     const { server } = await renderApp();
     await press(/^Log bottle/);
     await press('Undo');
-    expect(getRows()).toHaveLength(0);
+    expect(queryTimelineRows()).toHaveLength(0);
     expect(server.list('careEvents')).toMatchObject([{ deleted: true }]);
   });
 
@@ -75,17 +67,17 @@ describe('logging', () => {
 
 describe('tiles and totals', () => {
   test('a tile shows the time since its last event, with the side', async () => {
-    await renderWithEvents(() => [{ type: 'breast', side: 'l', startAt: NOW - 70 * MINUTE_MS }]);
+    await renderCareEvents([{ type: 'breast', side: 'l', startAt: NOW - 70 * MINUTE_MS }]);
     expect(screen.getByText('1 h 10 min ago · left')).toBeOnTheScreen();
   });
 
   test('an event from a clock that is 90 s ahead shows no negative elapsed time', async () => {
-    await renderWithEvents(() => [{ type: 'diaper', startAt: NOW + 90_000 }]);
+    await renderCareEvents([{ type: 'diaper', startAt: NOW + 90_000 }]);
     expect(screen.getByRole('button', { name: 'Log diaper, Just now' })).toBeOnTheScreen();
   });
 
   test('the totals count a bottle without an amount and skip a deleted one', async () => {
-    await renderWithEvents(() =>
+    await renderCareEvents(
       [{ amountMl: 120 }, { amountMl: 80 }, {}, { amountMl: 60, deleted: true }].map((values) => ({
         type: 'bottle',
         startAt: NOW - MINUTE_MS,
@@ -96,9 +88,9 @@ describe('tiles and totals', () => {
   });
 
   test('the timeline, totals and age move to the new day at midnight', async () => {
-    await renderWithEvents(() => [{ type: 'diaper', startAt: NOW }]);
+    await renderCareEvents([{ type: 'diaper', startAt: NOW }]);
     await jumpToTime(Date.parse('2025-06-11T00:00:00+09:00'));
-    expect(getRows()).toHaveLength(0);
+    expect(queryTimelineRows()).toHaveLength(0);
     expect(screen.queryByText('1 diaper')).toBeNull();
     expect(screen.getByText(/^2 months 1 day/)).toBeOnTheScreen();
   });
@@ -112,8 +104,8 @@ describe('tiles and totals', () => {
   });
 
   test('a record of a parent who has left is attributed to a former member', async () => {
-    await renderWithEvents(() => [{ type: 'bath', startAt: NOW, loggerId: 'left-parent' }]);
-    expect(within(getRows()[0]).getByLabelText('Former member')).toBeOnTheScreen();
+    await renderCareEvents([{ type: 'bath', startAt: NOW, loggerId: 'left-parent' }]);
+    expect(within(queryTimelineRows()[0]).getByLabelText('Former member')).toBeOnTheScreen();
   });
 
   test('the screen is in Japanese when that is the preference', async () => {
@@ -139,7 +131,7 @@ describe('sleep', () => {
   });
 
   test("stopping the partner's sleep saves the end and the settle data", async () => {
-    const { server } = await renderWithEvents(({ kenId }) => [startSleep(kenId, 55)]);
+    const { server } = await renderCareEvents(({ kenId }) => [startSleep(kenId, 55)]);
     const endAt = Date.now();
     await press(/^Woke up/);
     await press('15 min');
@@ -150,7 +142,7 @@ describe('sleep', () => {
   });
 
   test('two running sleeps show one timer, and Stop ends both', async () => {
-    const { server } = await renderWithEvents(({ mioId, kenId }) => [
+    const { server } = await renderCareEvents(({ mioId, kenId }) => [
       startSleep(mioId, 30),
       startSleep(kenId, 25),
     ]);
@@ -178,7 +170,7 @@ describe('sleep', () => {
   });
 
   test('overlapping sleeps are marked and counted once', async () => {
-    await renderWithEvents(({ mioId, kenId }) => [
+    await renderCareEvents(({ mioId, kenId }) => [
       { ...startSleep(mioId, 125), endAt: NOW - 65 * MINUTE_MS },
       { ...startSleep(kenId, 120), endAt: NOW - 55 * MINUTE_MS },
     ]);
@@ -187,7 +179,7 @@ describe('sleep', () => {
   });
 
   test("the partner's stop ends the timer", async () => {
-    const { server } = await renderWithEvents(({ mioId }) => [startSleep(mioId, 30)]);
+    const { server } = await renderCareEvents(({ mioId }) => [startSleep(mioId, 30)]);
     await applyChange(() => server.update('careEvents', 'careEvents-0', { endAt: NOW }));
     expect(screen.queryByRole('timer')).toBeNull();
   });

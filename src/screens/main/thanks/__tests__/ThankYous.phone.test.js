@@ -160,3 +160,12 @@ describe('the list', () => {
     expect(server.list('thankYous')).toMatchObject([{ note: 'Spotless' }]);
   });
 });
+
+test('an arriving thank-you waits until the Undo toast has expired', async () => {
+  const app = await renderApp();
+  await press(/^Log diaper/);
+  await receiveThankYou(app);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await advanceTime(TOAST_EXPIRY_MS);
+  expect(screen.getByRole('button', { name: 'Read' })).toBeOnTheScreen();
+});
