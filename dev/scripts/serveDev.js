@@ -10,6 +10,8 @@ async function serveDevEntry(hostType) {
     code: 'FUTABA',
     parentIds: ['mio', 'ken'],
   });
+  // A phone keeps its cache from the previous run, whose data the emulators have forgotten.
+  family.documents.families[0].cacheVersion = Date.now();
   await writeFamilyWithoutTriggers(family);
 
   const port = String(getPorts().app);
