@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { WarningAggregator, withGradleProperties, withInfoPlist } = require('expo/config-plugins');
 const englishTexts = require('./assets/locales/en.json');
 
 /** Six years of records take about 50 MB, and Android's default limit is 6 MB. */
@@ -15,10 +15,22 @@ function withAsyncStorageSize(config) {
   }));
 }
 
-/** Google's URL scheme is the iOS client id in reverse. The app itself names a missing id. */
-function listGoogleSignInPlugins(iosClientId) {
+function withMissingClientIdWarning(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    WarningAggregator.addWarningIOS(
+      'EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID',
+      'Google sign-in needs this variable at build time. Set it and run prebuild again.',
+    );
+    return plistConfig;
+  });
+}
+
+/** Google's URL scheme is the iOS client id in reverse. */
+function getGoogleSignInPlugin(iosClientId) {
   const iosUrlScheme = iosClientId?.split('.').reverse().join('.');
-  return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
+  return iosUrlScheme
+    ? ['@react-native-google-signin/google-signin', { iosUrlScheme }]
+    : withMissingClientIdWarning;
 }
 
 module.exports = {
@@ -40,6 +52,12 @@ module.exports = {
     package: 'app.futaba',
     // A backup would copy the signed-in session and health records off the phone.
     allowBackup: false,
+    // The template and libraries declare these. The camera needs WRITE_EXTERNAL_STORAGE up to Android 9.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',
       backgroundImage: './assets/adaptive-background.png',
@@ -48,7 +66,7 @@ module.exports = {
   },
   plugins: [
     withAsyncStorageSize,
-    ...listGoogleSignInPlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
+    getGoogleSignInPlugin(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     '@react-native-community/datetimepicker',
     'expo-apple-authentication',
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],

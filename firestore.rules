@@ -1,6 +1,7 @@
 rules_version = '2';
 
 // Anything without a rule is denied. That includes familyCodes, joinAttempts and all hard deletes.
+// A request may evaluate 1,000 expressions, and the largest, a care event's edit, takes about 750.
 // The limits repeat functions/src/domain/limits.js, and the rules tests compare the two.
 service cloud.firestore {
   match /databases/{database}/documents {
@@ -118,8 +119,9 @@ service cloud.firestore {
           && keeps(retainedFields);
       }
 
-      function hasValidImportId(data) {
-        return data.importId == null || isId(data.importId);
+      // Only the import functions set an importId, and canUpdate keeps it.
+      function hasNoImportId() {
+        return request.resource.data.importId == null;
       }
 
       function hasValidFormerMonths(data) {
@@ -175,10 +177,10 @@ service cloud.firestore {
             && isText(data.medicineName, 0, 60)
             && isText(data.medicineAmount, 0, 60)
             && isText(data.note, 0, 1000)
-            && hasValidImportId(data)
             && hasValidFormerMonths(data);
         }
-        allow create: if canCreateOwn('loggerId') && isCareEvent(request.resource.data);
+        allow create: if canCreateOwn('loggerId') && isCareEvent(request.resource.data)
+          && hasNoImportId();
         allow update: if canUpdateOwn('loggerId')
           && (isTombstone(['loggerId', 'startAt', 'formerMonths', 'importId'])
               || (isCareEvent(request.resource.data) && keeps(['type'])));
@@ -253,10 +255,10 @@ service cloud.firestore {
             && isNullOrNumber(data.heightCm, 30, 130)
             && isNullOrNumber(data.weightKg, 1, 35)
             && isNullOrNumber(data.headCm, 20, 60)
-            && (data.heightCm != null || data.weightKg != null || data.headCm != null)
-            && hasValidImportId(data);
+            && (data.heightCm != null || data.weightKg != null || data.headCm != null);
         }
-        allow create: if canCreate() && isGrowthEntry(request.resource.data);
+        allow create: if canCreate() && isGrowthEntry(request.resource.data)
+          && hasNoImportId();
         allow update: if canUpdate()
           && (isTombstone(['importId']) || isGrowthEntry(request.resource.data));
       }
@@ -280,10 +282,10 @@ service cloud.firestore {
             && isInstant(data.at)
             && isNullOrNumber(data.tempC, 34, 43)
             && isTextList(data.symptoms)
-            && isText(data.note, 0, 1000)
-            && hasValidImportId(data);
+            && isText(data.note, 0, 1000);
         }
-        allow create: if canCreate() && isIllnessEntry(request.resource.data);
+        allow create: if canCreate() && isIllnessEntry(request.resource.data)
+          && hasNoImportId();
         allow update: if canUpdate()
           && (isTombstone(['importId']) || isIllnessEntry(request.resource.data));
       }
@@ -308,10 +310,10 @@ service cloud.firestore {
             && data.kind in ['first', 'achievement', 'word']
             && isDate(data.date)
             && isText(data.text, 1, 1000)
-            && (data.photoUri == null || data.photoUri.matches('photos/[A-Za-z0-9_-]{1,128}'))
-            && hasValidImportId(data);
+            && (data.photoUri == null || data.photoUri.matches('photos/[A-Za-z0-9_-]{1,128}'));
         }
-        allow create: if canCreateOwn('createdBy') && isMemory(request.resource.data);
+        allow create: if canCreateOwn('createdBy') && isMemory(request.resource.data)
+          && hasNoImportId();
         allow update: if canUpdateOwn('createdBy')
           && (isTombstone(['createdBy', 'importId']) || isMemory(request.resource.data));
       }

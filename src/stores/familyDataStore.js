@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export function createFamilyDataStore() {
   return create(() => ({
-    /** True once the cache holds the family. */
+    /** True once the cache holds the family and every collection that is not a time series. */
     isReady: false,
     /** Partition key to its records: the cache with the queued operations applied. */
     partitions: {},

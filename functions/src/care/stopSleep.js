@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { assertArgument, assertDocumentId, assertInteger } from '../common/arguments.js';
 import { defineCallable } from '../common/callable.js';
@@ -37,6 +38,10 @@ export const stopSleep = defineCallable((uid, { familyId, eventId, ...data }) =>
     assertArgument(event.type === 'sleep', `eventId ${eventId} must refer to a sleep.`);
 
     const changes = mergeSleepStop(event, stop);
+    // A higher updatedAt without a change would make an offline edit lose a conflict.
+    if (isDeepStrictEqual({ ...event, ...changes }, event)) {
+      return { id: eventId, ...event };
+    }
     const syncFields = getSyncFields(event);
     transaction.update(eventRef, { ...changes, ...syncFields });
     return { id: eventId, ...event, ...changes, updatedAt: syncFields.updatedAt };

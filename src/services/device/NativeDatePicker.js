@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-/** Resolves to the chosen Date, or null when the dialog is dismissed. */
+/** Resolves to the chosen Date, or null when the dialog is dismissed or cannot open. */
 function openAndroidDialog(options) {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
@@ -10,6 +10,7 @@ function openAndroidDialog(options) {
       is24Hour: true,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }
@@ -34,6 +35,11 @@ function AndroidDatePicker({ mode, value, onChange, onClose }) {
   return null;
 }
 
+/** The app shows 24-hour times, and the spinner takes its hour format from its locale. */
+function getSpinnerLocale(mode, language) {
+  return mode === 'datetime' && language === 'en' ? 'en_GB' : language;
+}
+
 function IosDatePicker({ mode, value, hasValue, language, colorScheme, onChange }) {
   // The spinner reports changes only, so an empty field takes the value that it opens with.
   useEffect(() => {
@@ -47,7 +53,7 @@ function IosDatePicker({ mode, value, hasValue, language, colorScheme, onChange 
       display="spinner"
       mode={mode}
       value={value}
-      locale={language}
+      locale={getSpinnerLocale(mode, language)}
       themeVariant={colorScheme}
       onValueChange={(_event, date) => onChange(date)}
     />

@@ -8,6 +8,7 @@ import {
   query,
   startAfter,
   Timestamp,
+  waitForPendingWrites,
   where,
 } from 'firebase/firestore';
 import { getTimeField } from '../../utils/partitions';
@@ -24,9 +25,18 @@ export function createFirestoreReader(firestore, familyId) {
     query(getCollectionRef(firestore, familyId, collection), ...constraints);
   const membersQuery = createQuery('users', where('familyId', '==', familyId));
 
+  /** The SDK puts unacknowledged creates into a result, where they replace the server's documents. */
+  async function fetchSnapshots(firestoreQuery) {
+    const { docs, metadata } = await getDocsFromServer(firestoreQuery);
+    if (!metadata.hasPendingWrites) {
+      return docs;
+    }
+    await waitForPendingWrites(firestore);
+    return fetchSnapshots(firestoreQuery);
+  }
+
   async function fetchQuery(firestoreQuery) {
-    const { docs } = await getDocsFromServer(firestoreQuery);
-    return docs.filter(isCommitted).map(toDocument);
+    return (await fetchSnapshots(firestoreQuery)).map(toDocument);
   }
 
   async function fetchDocument(collection, id) {
@@ -58,7 +68,7 @@ export function createFirestoreReader(firestore, familyId) {
      */
     async fetchOlderPage(collection, position, pageSize) {
       const timeField = getTimeField(collection);
-      const { docs } = await getDocsFromServer(
+      const snapshots = await fetchSnapshots(
         createQuery(
           collection,
           orderBy(timeField, 'desc'),
@@ -67,19 +77,19 @@ export function createFirestoreReader(firestore, familyId) {
           limit(pageSize),
         ),
       );
-      const last = docs[pageSize - 1];
+      const last = snapshots[pageSize - 1];
       return {
-        documents: docs.filter(isCommitted).map(toDocument),
+        documents: snapshots.map(toDocument),
         nextPosition: last ? { time: last.get(timeField), id: last.id } : null,
       };
     },
 
     /** Returns the latest `syncedAt` of a collection in milliseconds, or 0 when it is empty. */
     async fetchCursor(collection) {
-      const { docs } = await getDocsFromServer(
+      const [latest] = await fetchSnapshots(
         createQuery(collection, orderBy('syncedAt', 'desc'), limit(1)),
       );
-      return Math.max(0, ...docs.filter(isCommitted).map(getSyncedAt));
+      return latest ? getSyncedAt(latest) : 0;
     },
 
     /** Calls `onFamily` with the server's document, or with null while it is unreachable. */

@@ -26,10 +26,9 @@ export async function openFamilySession({ uid, familyId }) {
     createId: randomUUID,
     getNow: () => Date.now(),
   });
-  const [stopPersisting] = await Promise.all([
-    persistStore(useLocalStateStore, storage, 'localState'),
-    engine.open(),
-  ]);
+  // If opening fails, no subscription may remain that stores the next user's state under this uid.
+  await engine.open();
+  const stopPersisting = await persistStore(useLocalStateStore, storage, 'localState');
   openSession = { engine, stopPersisting };
 }
 

@@ -1,5 +1,6 @@
 import { getServices } from '../serviceRegistry';
 import { QUEUE_KEY_PREFIX } from '../sync/operationQueue';
+import { createPartitionStorage } from '../sync/partitionStorage';
 import { createScopedStorage } from '../sync/scopedStorage';
 
 // Storage keys are `futaba/<uid>/<familyId>/…`, and file paths are `<uid>/<familyId>/…`.
@@ -20,6 +21,7 @@ export function getFamilyFileDirectory({ uid, familyId }, area) {
 /** Removes everything but the queue, which is sent when the same parent signs in again. */
 export async function clearFamilyCache(session) {
   const storage = openFamilyStorage(session);
+  await createPartitionStorage(storage).clear();
   const keys = await storage.listKeys();
   await storage.removeKeys(keys.filter((key) => !key.startsWith(QUEUE_KEY_PREFIX)));
   await getServices().files.remove(getFamilyFileDirectory(session, 'cache'));

@@ -9,13 +9,16 @@ function setMetadataEntry(metadata, group, collection, value) {
     : { ...metadata, [group]: { ...metadata[group], [collection]: value } };
 }
 
+/** A run is the downloads of one connection and one `cacheVersion`. */
+function createRun(cacheVersion) {
+  return { cacheVersion, isListening: false, unsubscribers: [], repairingKeys: new Set() };
+}
+
 /** Keeps the cache equal to the server: first download, listeners, backfill and repair. */
 export function createDownloader({ remote, cache, getNow, onReachabilityChange, onListening }) {
   const retryTimer = createRetryTimer(connect);
-  const repairingKeys = new Set();
   let unsubscribeFromFamily = null;
   let latestFamily = null;
-  /** The downloads for one `cacheVersion`: `{ cacheVersion, isListening, unsubscribers }`. */
   let currentRun = null;
 
   function cancelRun() {
@@ -103,7 +106,7 @@ export function createDownloader({ remote, cache, getNow, onReachabilityChange, 
     latestFamily = family;
     if (currentRun?.cacheVersion !== family.cacheVersion) {
       cancelRun();
-      const run = { cacheVersion: family.cacheVersion, isListening: false, unsubscribers: [] };
+      const run = createRun(family.cacheVersion);
       currentRun = run;
       startRun(run).catch(() => handleError(run));
     } else if (currentRun.isListening) {
@@ -136,10 +139,10 @@ export function createDownloader({ remote, cache, getNow, onReachabilityChange, 
     /** Downloads a partition again whose stored value was unreadable. */
     async repairPartition(key) {
       const run = currentRun;
-      if (!run?.isListening || repairingKeys.has(key)) {
+      if (!run?.isListening || run.repairingKeys.has(key)) {
         return;
       }
-      repairingKeys.add(key);
+      run.repairingKeys.add(key);
       try {
         const collection = getPartitionCollection(key);
         const documents = await remote.fetchDocuments(collection, getPartitionRange(key));
@@ -149,7 +152,7 @@ export function createDownloader({ remote, cache, getNow, onReachabilityChange, 
       } catch {
         handleError(run);
       } finally {
-        repairingKeys.delete(key);
+        run.repairingKeys.delete(key);
       }
     },
   };

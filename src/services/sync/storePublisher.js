@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { getPartitionRange } from '../../utils/partitions';
 import { TIME_SERIES_COLLECTIONS } from './syncedCollections';
 
 /** Returns, for each time series, the instant from which the cache has every record. */
@@ -8,6 +9,15 @@ function getHistoryStarts(metadata) {
       const position = metadata?.backfillPositions[collection];
       return [collection, position ? position.time + 1 : 0];
     }),
+  );
+}
+
+/** Screens report a gap in a time series, but would show any other damaged collection as empty. */
+function canShowFamily(partitions, incompleteKeys) {
+  return (
+    partitions['families/all']?.length > 0 &&
+    partitions['users/all']?.length > 0 &&
+    [...incompleteKeys].every((key) => getPartitionRange(key) !== null)
   );
 }
 
@@ -34,10 +44,7 @@ export function createStorePublisher({ store, cache, queue, view, isRefused }) {
       operations: queue.getOperations(),
       refusedOperations: keepIfEqual('refusedOperations', queue.getOperations().filter(isRefused)),
       unreadableOperationCount: queue.getUnreadableCount(),
-      isReady:
-        cache.getMetadata() !== null &&
-        partitions['families/all']?.length > 0 &&
-        partitions['users/all']?.length > 0,
+      isReady: cache.getMetadata() !== null && canShowFamily(partitions, incompleteKeys),
     });
   };
 }

@@ -41,9 +41,16 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
     cache,
     getNow,
     onListening: repairPartitions,
-    onReachabilityChange: (isReachable) =>
-      store.setState({ connection: isReachable && isNetworkConnected ? 'online' : 'offline' }),
+    onReachabilityChange,
   });
+
+  function onReachabilityChange(isReachable) {
+    const hasRecovered = isReachable && store.getState().connection === 'offline';
+    store.setState({ connection: isReachable ? 'online' : 'offline' });
+    if (hasRecovered) {
+      uploader.resume();
+    }
+  }
 
   function handleChange(changedKeys) {
     if (isOpen) {

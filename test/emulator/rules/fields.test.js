@@ -96,7 +96,7 @@ test.each(Object.keys(CARE_TYPES))('the care type %s is allowed', async (type) =
   expect(await createWith('careEvents', { type })).toBe('allowed');
 });
 
-test('a care event with every optional field is allowed', async () => {
+test('an edit of every optional field of a care event is within the expression limit', async () => {
   const fields = {
     endAt: UPDATED_AT + 1,
     amountMl: 120,
@@ -132,6 +132,10 @@ test.each([
   ['careEvents', { foods: [1] }],
   ['careEvents', { isTraining: null }],
   ['careEvents', { formerMonths: ['../../queue'] }],
+  ['careEvents', { importId: 'import' }],
+  ['growthEntries', { importId: 'import' }],
+  ['illnessEntries', { importId: 'import' }],
+  ['memories', { importId: 'import' }],
   ['choreTypes', { name: '' }],
   ['choreTypes', { presetKey: 'laundry' }],
   ['choreLogs', { assigneeId: 'otherFamily' }],

@@ -31,17 +31,25 @@ test('Android asks for the date and then for the time on that date', async () =>
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('a dismissed Android dialog closes without a change', async () => {
-  const { onChange, onClose } = renderPicker('android');
-  await act(async () => getDialog().onDismiss());
-  expect(onChange).not.toHaveBeenCalled();
-  expect(onClose).toHaveBeenCalledTimes(1);
-});
+test.each(['onDismiss', 'onError'])(
+  '%s closes an Android dialog without a change',
+  async (name) => {
+    const { onChange, onClose } = renderPicker('android');
+    await act(async () => getDialog()[name]());
+    expect(onChange).not.toHaveBeenCalled();
+    expect(onClose).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('iOS reports each change of the spinner', () => {
   const { onChange } = renderPicker('ios');
   screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, PICKED_TIME);
   expect(onChange.mock.calls).toEqual([[PICKED_TIME]]);
+});
+
+test('the English time spinner on iOS has a 24-hour locale', () => {
+  renderPicker('ios', { language: 'en' });
+  expect(screen.UNSAFE_getByType(DateTimePicker).props.locale).toBe('en_GB');
 });
 
 test('an empty field on iOS takes the value that the spinner opens with', () => {

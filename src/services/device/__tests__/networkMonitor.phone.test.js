@@ -15,3 +15,14 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
   expect(onChange).toHaveBeenCalledWith(expected);
 });
+
+test.each([
+  ['wifi', [true, true]],
+  ['cellular', [true, false, true]],
+])('wifi and then %s is reported as %j', (nextType, expected) => {
+  const onChange = jest.fn();
+  networkMonitor.subscribe(onChange);
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  ['wifi', nextType].forEach((type) => listener({ isConnected: true, type }));
+  expect(onChange.mock.calls.flat()).toEqual(expected);
+});

@@ -60,6 +60,25 @@ describe('after signing out', () => {
     expect(server.list('careEvents')).toEqual([]);
   });
 
+  test('a partly cleared cache is downloaded again at the next sign-in', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const { server, services, family, setWorld } = await renderApp();
+    const { multiRemove } = services.storage;
+    services.storage.multiRemove = async (keys) => {
+      const childKeys = keys.filter((key) => key.includes('/children/'));
+      await multiRemove(childKeys.length > 0 ? childKeys : keys);
+      if (childKeys.length > 0) {
+        throw new Error('multiRemove was interrupted.');
+      }
+    };
+    await setWorld({ uid: null });
+    services.storage.multiRemove = multiRemove;
+    const fetchDocuments = jest.spyOn(server.remote, 'fetchDocuments');
+    await setWorld({ uid: family.mioId });
+    expect(fetchDocuments).toHaveBeenCalledWith('children', null);
+    warn.mockRestore();
+  });
+
   test('a restart opens Sign-in', async () => {
     const { setWorld, restartApp } = await renderApp();
     await setWorld({ uid: null });

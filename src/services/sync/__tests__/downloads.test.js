@@ -126,6 +126,30 @@ describe.each([
   });
 });
 
+describe('a damaged partition of children', () => {
+  async function startDamagedPhone(server, options) {
+    const phone = await startEngine(server);
+    phone.storage.values.set('cache/partitions/children/all/0', '{"revision":');
+    return phone.restart(options);
+  }
+
+  test('is not shown as a family without children', async () => {
+    const phone = await startDamagedPhone(startServer(), { isConnected: false });
+    expect(phone.getState().isReady).toBe(false);
+  });
+
+  test('is repaired after a reconnect, although the previous request never settled', async () => {
+    const server = startServer();
+    const phone = await startDamagedPhone(server, { isConnected: false });
+    jest.spyOn(server.remote, 'fetchDocuments').mockReturnValueOnce(new Promise(() => {}));
+    for (const isConnected of [true, false, true]) {
+      phone.engine.setNetworkConnected(isConnected);
+      await advanceTime();
+    }
+    expect(phone.getState().isReady).toBe(true);
+  });
+});
+
 test('a new cacheVersion removes hard-deleted records and keeps queued ones', async () => {
   const server = startServer([buildDiaper(1), buildDiaper(400)]);
   const phone = await startEngine(server);

@@ -67,6 +67,20 @@ test('a reconnect retries without waiting for the backoff', async () => {
   expect(server.list('careEvents')).toHaveLength(1);
 });
 
+test('the end of an outage that only Firestore noticed retries without the backoff', async () => {
+  const subscribeToFamily = jest.spyOn(server.remote, 'subscribeToFamily');
+  const phone = await startEngine(server);
+  const [onFamily] = subscribeToFamily.mock.lastCall;
+  onFamily(null);
+  failOperations('unavailable');
+  logDiaper(phone);
+  await advanceTime(40 * SECOND_MS);
+  server.onOperation = () => {};
+  onFamily(server.list('families')[0]);
+  await advanceTime();
+  expect(server.list('careEvents')).toHaveLength(1);
+});
+
 test('a repeated network event does not reset the connection', async () => {
   const phone = await startEngine(server);
   const resetConnection = jest.spyOn(server.remote, 'resetConnection');
