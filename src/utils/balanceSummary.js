@@ -36,13 +36,13 @@ function splitByTask(workItems, uids) {
     .sort((a, b) => b.totalMinutes - a.totalMinutes || (a.id < b.id ? -1 : 1));
 }
 
+/** Each amount is rounded on its own, so equal minutes are always worth the same. */
 function getWages({ totalMinutes, shares }, hourlyRateJpy) {
-  const totalYen = Math.round((totalMinutes * hourlyRateJpy) / MINUTES_PER_HOUR);
-  const amounts = apportionTotal(
-    totalYen,
-    shares.map(({ minutes }) => minutes),
-  );
-  return { totalYen, shares: shares.map((share, index) => ({ ...share, yen: amounts[index] })) };
+  const toYen = (minutes) => Math.round((minutes * hourlyRateJpy) / MINUTES_PER_HOUR);
+  return {
+    totalYen: toYen(totalMinutes),
+    shares: shares.map(({ uid, minutes }) => ({ uid, yen: toYen(minutes) })),
+  };
 }
 
 /** Returns every figure of Balance for the records of one period. */

@@ -3,7 +3,9 @@ import { roundToTotal, sumValues } from './apportion';
 export const TEAM_POWER_MAXIMUMS = { care: 60, sharing: 25, thanks: 15 };
 export const DAILY_TARGETS = { minutes: 600, thankYouCount: 3 };
 
-/** Multiplies before dividing, so that a result ending in .5 is exact. */
+/** Scores in thirds can add up to just under an exact .5 in floating point, which must round up. */
+const ROUNDING_EPSILON = 1e-9;
+
 function scaleToTarget(maximum, value, target) {
   return target > 0 ? (maximum * Math.min(value, target)) / target : 0;
 }
@@ -21,7 +23,7 @@ export function getTeamPower({ memberMinutes, thankYouCount, dayCount, formerMem
     scaleToTarget(sharing, 2 * Math.min(first, second), first + second),
     scaleToTarget(thanks, thankYouCount, DAILY_TARGETS.thankYouCount * dayCount),
   ];
-  const index = Math.round(sumValues(scores));
+  const index = Math.round(sumValues(scores) + ROUNDING_EPSILON);
   const rounded = roundToTotal(scores, index);
   return { index, parts: { care: rounded[0], sharing: rounded[1], thanks: rounded[2] } };
 }

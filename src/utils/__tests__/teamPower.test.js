@@ -19,6 +19,8 @@ test.each([
   [[60, 30], 0, 1, 26],
   [[1050, 1050], 7, 7, 60],
   [[5, 0], 0, 1, 1],
+  // 10 + 24 5/6 + 1 2/3 is exactly 36.5.
+  [[151, 149], 1, 3, 37],
 ])(
   '%j minutes and %i thank-yous in %i days give %i',
   (memberMinutes, thankYouCount, dayCount, index) => {
