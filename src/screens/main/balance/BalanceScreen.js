@@ -1,4 +1,3 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BalanceReport from '../../../components/balance/BalanceReport';
@@ -10,6 +9,7 @@ import ScreenHeader from '../../../components/common/ScreenHeader';
 import UnreadThankYouBanner from '../../../components/thanks/UnreadThankYouBanner';
 import { useToday } from '../../../hooks/useClock';
 import { useMembers, useUid } from '../../../hooks/useFamily';
+import { useIsTabVisible } from '../../../hooks/useIsTabVisible';
 import { usePointBalance } from '../../../hooks/usePoints';
 import {
   formatPeriodDates,
@@ -62,15 +62,12 @@ function BalanceContent({ navigation, period, onPeriodChange }) {
   );
 }
 
-export default function BalanceScreen({ navigation, route }) {
+export default function BalanceScreen({ navigation }) {
   const [period, setPeriod] = useState({ unit: 'day', offset: 0 });
-  // A hidden tab stays mounted, and would recompute its charts at each tap on Home. The selected
-  // tab is also visible without focus, behind a sheet.
-  const isFocused = useIsFocused();
-  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  const isVisible = useIsTabVisible();
 
   return (
-    (isFocused || isSelectedTab) && (
+    isVisible && (
       <BalanceContent navigation={navigation} period={period} onPeriodChange={setPeriod} />
     )
   );

@@ -10,11 +10,12 @@ import SectionHeader from '../../../components/common/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useClock';
 import { useMembers } from '../../../hooks/useFamily';
+import { useIsTabVisible } from '../../../hooks/useIsTabVisible';
 import { usePagedRecords } from '../../../hooks/usePagedRecords';
 import { formatRelativeDate } from '../../../i18n/formatters';
 import { toDateString } from '../../../utils/dates';
 
-export default function ChoresScreen({ navigation }) {
+function ChoresContent({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { partner } = useMembers();
@@ -69,6 +70,10 @@ export default function ChoresScreen({ navigation }) {
       )}
     </Screen>
   );
+}
+
+export default function ChoresScreen({ navigation }) {
+  return useIsTabVisible() && <ChoresContent navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,14 +11,13 @@ import IllnessSection from '../../../components/health/IllnessSection';
 import VaccineSection from '../../../components/health/VaccineSection';
 import { SPACING } from '../../../constants/theme';
 import { useSelectedChild } from '../../../hooks/useChildren';
+import { useIsTabVisible } from '../../../hooks/useIsTabVisible';
 
 const SECTIONS = { growth: GrowthSection, vaccines: VaccineSection, illness: IllnessSection };
 
-/** The shown section is the route parameter `section`, so that a reminder can set it. */
-export default function HealthScreen({ navigation, route }) {
+function HealthContent({ navigation, section }) {
   const { t } = useTranslation();
   const child = useSelectedChild();
-  const section = route.params?.section ?? 'growth';
   const Section = SECTIONS[section];
 
   if (!child) {
@@ -53,6 +52,12 @@ export default function HealthScreen({ navigation, route }) {
   );
 
   return <Section key={child.id} child={child} header={header} />;
+}
+
+/** The shown section is the route parameter `section`, so that a reminder can set it. */
+export default function HealthScreen({ navigation, route }) {
+  const section = route.params?.section ?? 'growth';
+  return useIsTabVisible() && <HealthContent navigation={navigation} section={section} />;
 }
 
 const styles = StyleSheet.create({
