@@ -9,7 +9,7 @@ import i18next from '.';
 
 export const THANK_YOU_STYLE = { icon: 'heart', tone: 'breast' };
 export const REWARD_STYLE = { icon: 'gift-outline', tone: 'primary' };
-export const HANDOVER_STYLE = { icon: 'swap-horizontal', tone: 'primary' };
+const HANDOVER_STYLE = { icon: 'swap-horizontal', tone: 'primary' };
 
 /** Formats the magnitude of `value` with `format`, after its sign. */
 export function formatSigned(value, format = formatNumber) {

@@ -8,7 +8,9 @@ import AppText from '../common/AppText';
 const BAR_THICKNESS = 8;
 const MAX_LABEL_SCALE = 1.4;
 const LABEL_WIDTH = 40;
-/** Where a horizontal chart starts its first bar: it reserves this space for axis labels. */
+/** A bar of 0 minutes keeps this length, so that its color identifies the parent. */
+const MIN_BAR_LENGTH = 3;
+/** Where a horizontal chart starts its first bar on every platform, after the axis labels' space. */
 const CHART_ORIGIN = { x: 65, y: 43 };
 
 /** One horizontal bar for each of `shares`. A bar of `maxMinutes` fills `width` with its label. */
@@ -17,7 +19,8 @@ export default function TaskBars({ shares, maxMinutes, width, fontScale }) {
   const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
   const rowHeight = Math.round((FONT_SIZES.caption + SPACING.xs) * labelScale);
   const height = rowHeight * shares.length;
-  const barLength = width - LABEL_WIDTH * labelScale;
+  const maxBarLength = width - LABEL_WIDTH * labelScale;
+  const getBarLength = (minutes) => Math.max(MIN_BAR_LENGTH, (maxBarLength * minutes) / maxMinutes);
   const spacing = rowHeight - BAR_THICKNESS;
 
   return (
@@ -28,12 +31,12 @@ export default function TaskBars({ shares, maxMinutes, width, fontScale }) {
           shiftX={-CHART_ORIGIN.x}
           shiftY={spacing / 2 - CHART_ORIGIN.y}
           data={shares.map(({ uid, minutes }) => ({
-            value: minutes,
+            value: getBarLength(minutes),
             frontColor: getParent(uid).color,
           }))}
-          width={barLength}
+          width={maxBarLength}
           height={height}
-          maxValue={maxMinutes}
+          maxValue={maxBarLength}
           barWidth={BAR_THICKNESS}
           barBorderRadius={BAR_THICKNESS / 2}
           spacing={spacing}
@@ -56,7 +59,7 @@ export default function TaskBars({ shares, maxMinutes, width, fontScale }) {
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
           numberOfLines={1}
           isTabular
-          style={{ height: rowHeight, marginLeft: (barLength * minutes) / maxMinutes + SPACING.xs }}
+          style={{ height: rowHeight, marginLeft: getBarLength(minutes) + SPACING.xs }}
         >
           {formatNumber(minutes)}
         </AppText>

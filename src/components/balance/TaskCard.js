@@ -86,8 +86,8 @@ export default function TaskCard({ tasks }) {
 
 const styles = StyleSheet.create({
   // The bar chart lays out a rotated box that is larger than its bars.
-  card: { gap: SPACING.sm, overflow: 'hidden' },
+  card: { gap: SPACING.md, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
-  toggle: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  toggle: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

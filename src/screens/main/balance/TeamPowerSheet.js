@@ -20,7 +20,6 @@ export default function TeamPowerSheet({ route }) {
     duration: formatDuration(totalMinutes / dayCount),
     targetDuration: formatDuration(DAILY_TARGETS.minutes),
     thankYouCount,
-    targetCount: DAILY_TARGETS.thankYouCount * dayCount,
     dailyTargetCount: DAILY_TARGETS.thankYouCount,
   };
 

@@ -56,10 +56,7 @@ function RewardForm({ reward }) {
 function RewardDetail({ reward }) {
   const { t } = useTranslation();
   const { name } = useParentLookup()(reward.createdBy);
-  const items = [
-    { label: t('rewards.fields.title'), value: reward.title },
-    { label: t('rewards.fields.cost'), value: formatPoints(reward.cost) },
-  ];
+  const items = [{ label: t('rewards.fields.cost'), value: formatPoints(reward.cost) }];
 
   return (
     <Sheet {...REWARD_STYLE} title={reward.title} subtitle={t('rewards.addedBy', { name })}>
