@@ -54,16 +54,28 @@ export function createMarkers(points, stroke) {
 
 /**
  * Returns `{ toPoint, toAxisPoint, gridPath, axisLabels }`. The functions convert data values to
- * coordinates, `xTicks` are `{ value, text }`, and the y axis encloses `yValues`.
+ * coordinates. `xTicks` are `{ value, text }`, `xGridValues` get a vertical line, and the y axis
+ * encloses `yValues`.
  */
-export function createChartFrame({ width, height, xDomain, xTicks, yValues, yUnit }) {
+export function createChartFrame({
+  width,
+  height,
+  xDomain,
+  xTicks,
+  xGridValues = [],
+  yValues,
+  yUnit,
+}) {
   const [left, right] = [MARGINS.left, width - MARGINS.right];
   const bottom = height - MARGINS.bottom;
   const maxY = Math.max(...yValues);
   const yTicks = listYTicks(Math.min(...yValues), maxY);
   const scaleX = createScale(xDomain, [left, right]);
   const scaleY = createScale([yTicks[0], maxY], [bottom, MARGINS.top]);
-  const gridLines = yTicks.map((tick) => `M${left} ${scaleY(tick)}H${right}`);
+  const gridLines = [
+    ...yTicks.map((tick) => `M${left} ${scaleY(tick)}H${right}`),
+    ...xGridValues.map((value) => `M${scaleX(value)} ${bottom}V${MARGINS.top}`),
+  ];
 
   return {
     toPoint: (x, y) => ({ x: scaleX(x), y: scaleY(y) }),

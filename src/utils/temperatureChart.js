@@ -9,20 +9,25 @@ const BASE_TEMPERATURES = [36, 40];
 const HOUR_TICKS = ['00', '06', '12', '18'];
 const MIN_TICK_WIDTH = 72;
 
-/** One day is labelled in hours, and a longer range at the start of its days. */
-function listTimeTicks({ firstDate, lastDate, width, formatDay, formatHour }) {
-  if (firstDate === lastDate) {
-    return HOUR_TICKS.map((hour) => toInstant(`${firstDate}T${hour}:00`)).map((value) => ({
-      value,
-      text: formatHour(value),
-    }));
-  }
+function createHourAxis({ firstDate, formatHour }) {
+  const instants = HOUR_TICKS.map((hour) => toInstant(`${firstDate}T${hour}:00`));
+  return {
+    xGridValues: instants,
+    xTicks: instants.map((value) => ({ value, text: formatHour(value) })),
+  };
+}
+
+/** Each day is a column with its label at noon, so an evening is not read as the next date. */
+function createDayAxis({ firstDate, lastDate, width, formatDay }) {
   const dayCount = countDaysBetween(firstDate, lastDate) + 1;
+  const dates = Array.from({ length: dayCount }, (_, index) => addDaysToDate(firstDate, index));
   const step = Math.ceil(dayCount / Math.max(1, Math.floor(width / MIN_TICK_WIDTH)));
-  return Array.from({ length: Math.ceil(dayCount / step) }, (_, index) => {
-    const date = addDaysToDate(firstDate, index * step);
-    return { value: toInstant(date), text: formatDay(date) };
-  });
+  return {
+    xGridValues: dates.map(toInstant),
+    xTicks: dates
+      .filter((_, index) => index % step === 0)
+      .map((date) => ({ value: toInstant(`${date}T12:00`), text: formatDay(date) })),
+  };
 }
 
 /**
@@ -35,13 +40,16 @@ export function layOutTemperatureChart({ items, height, ...axisOptions }) {
   const range = getDateRange(firstDate, lastDate);
   const shownItems = items.filter(({ at }) => isInRange(at, range));
   const temperatures = listTemperatures(shownItems);
-  const xTicks = listTimeTicks(axisOptions);
+  const { xTicks, xGridValues } = (firstDate === lastDate ? createHourAxis : createDayAxis)(
+    axisOptions,
+  );
 
   const { toPoint, toAxisPoint, gridPath, axisLabels } = createChartFrame({
     width,
     height,
     xDomain: [range.from, range.to],
     xTicks,
+    xGridValues: [...xGridValues, range.to],
     yValues: [...BASE_TEMPERATURES, ...temperatures.map(({ tempC }) => tempC)],
     yUnit: TEMPERATURE_METRIC.unit,
   });
@@ -49,7 +57,6 @@ export function layOutTemperatureChart({ items, height, ...axisOptions }) {
   const lineTone = HEALTH_ICONS.illness.tone;
   const medicineTone = CARE_TYPES.medicine.tone;
 
-  const tickLines = xTicks.map(({ value }) => `${toPathData([toAxisPoint(value)])}v5`);
   const linePaths = groupIntoEpisodes(temperatures)
     .filter((samples) => samples.length > 1)
     .map((samples) => ({ d: toPathData(toPoints(samples)), stroke: lineTone, strokeWidth: 2 }));
@@ -60,7 +67,7 @@ export function layOutTemperatureChart({ items, height, ...axisOptions }) {
   return {
     width,
     height,
-    paths: [gridPath, { d: tickLines.join(''), stroke: 'textMuted', strokeWidth: 1 }, ...linePaths],
+    paths: [gridPath, ...linePaths],
     markers: [...medicineMarkers, ...createMarkers(toPoints(temperatures), lineTone)],
     labels: axisLabels,
   };

@@ -46,6 +46,11 @@ describe('the chart', () => {
     expect(markers).toMatchObject([{ x: labels.find(({ text }) => text === '12 h').x }]);
   });
 
+  test("a date's label is in the middle of its day", () => {
+    const { markers, labels } = layOutChart(listItems([1]), '2025-06-03');
+    expect(markers).toMatchObject([{ x: labels.find(({ text }) => text === '2025-06-02').x }]);
+  });
+
   test('the line does not join two episodes', () => {
     const { paths } = layOutChart(listItems([0, 1, 10, 11]), '2025-06-30');
     expect(paths.filter(({ stroke }) => stroke === 'food')).toHaveLength(2);
