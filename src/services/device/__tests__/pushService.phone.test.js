@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -76,6 +77,11 @@ test('schedule sets a date trigger on the reminder channel', async () => {
 test('cancelAll cancels the scheduled notifications', async () => {
   await createPushService().cancelAll();
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+});
+
+test('dismissAll removes the delivered notifications', async () => {
+  await createPushService().dismissAll();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('openSettings opens the system settings', async () => {
