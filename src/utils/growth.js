@@ -1,6 +1,7 @@
 import { RANGES } from '../../functions/src/domain/limits';
 import { GROWTH_CHART_MONTHS, GROWTH_METRICS } from '../constants/health';
 import growthCurve from '../data/growthCurve.json';
+import { compareDates } from './compareDates';
 import { addMonthsToDate, countDaysBetween, getAge } from './dates';
 
 const GRAMS_PER_KG = 1000;
@@ -17,7 +18,7 @@ export function getFractionalAgeMonths(birthDate, date) {
 
 /** Returns the entries oldest first. Of one day's entries, the last saved comes last. */
 export function sortGrowthEntries(entries) {
-  return [...entries].sort((a, b) => a.date.localeCompare(b.date) || a.updatedAt - b.updatedAt);
+  return [...entries].sort((a, b) => compareDates(a.date, b.date) || a.updatedAt - b.updatedAt);
 }
 
 /** Returns `{ date, value }` for each entry that has a value of `metric`, oldest first. */

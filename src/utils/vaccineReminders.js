@@ -1,3 +1,4 @@
+import { compareDates } from './compareDates';
 import { addDaysToDate, toDateString, toInstant } from './dates';
 import { getUpcomingDosesOfChild } from './vaccineSchedule';
 
@@ -33,7 +34,7 @@ export function planVaccineReminders({ children, vaccineRecords, kinds, now }) {
     .flatMap((child) =>
       listChildNotices(child, vaccineRecords, { kinds, today: toDateString(now) }),
     )
-    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+    .sort((a, b) => compareDates(a.dueDate, b.dueDate));
 
   return [...new Set(notices.map(({ date }) => date))]
     .sort()

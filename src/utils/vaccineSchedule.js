@@ -1,3 +1,4 @@
+import { compareDates } from './compareDates';
 import { addDaysToDate, addMonthsToDate } from './dates';
 import { getDoseRule, getSeasonYear, isInjectedLiveVaccine } from './vaccines';
 import {
@@ -105,7 +106,7 @@ export function getUpcomingDoses({ birthDate, vaccineRecords, today, vaccineSele
         : findNextDose(vaccine, history),
     )
     .filter(Boolean)
-    .sort((a, b) => (a.dueDate ?? NO_LAST_DATE).localeCompare(b.dueDate ?? NO_LAST_DATE));
+    .sort((a, b) => compareDates(a.dueDate ?? NO_LAST_DATE, b.dueDate ?? NO_LAST_DATE));
 }
 
 /** Returns `getUpcomingDoses` for a child's profile. `vaccineRecords` can hold other children's. */

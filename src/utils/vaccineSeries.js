@@ -1,3 +1,4 @@
+import { compareDates } from './compareDates';
 import { getAge } from './dates';
 import {
   findSuccessor,
@@ -16,7 +17,7 @@ export function listGivenDoses(vaccineRecords) {
   const dosesByKey = new Map();
   const records = vaccineRecords
     .filter((record) => !record.deleted && getVaccine(record.vaccineCode))
-    .sort((a, b) => a.date.localeCompare(b.date));
+    .sort((a, b) => compareDates(a.date, b.date));
   for (const record of records) {
     const { vaccineCode, doseNo, date } = record;
     const vaccine = getVaccine(vaccineCode);
@@ -24,7 +25,7 @@ export function listGivenDoses(vaccineRecords) {
     const duplicates = dosesByKey.get(key)?.records ?? [];
     dosesByKey.set(key, { key, vaccine, doseNo, date, records: [...duplicates, record] });
   }
-  return [...dosesByKey.values()].sort((a, b) => a.date.localeCompare(b.date));
+  return [...dosesByKey.values()].sort((a, b) => compareDates(a.date, b.date));
 }
 
 /** Returns `{ vaccine, doses }` for each product in `givenDoses`, in the table's order. */

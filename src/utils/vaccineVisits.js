@@ -51,7 +51,10 @@ export function listVisitOptions({ child, vaccineRecords, date }) {
  * ages and intervals are not checked: a dose that was given early is a fact to record.
  */
 export function findDoseConflict({ vaccine, doseNo }, history) {
-  const { doses } = getSeries(vaccine, history);
+  // A 5-in-1 dose counts toward Hib, but its number continues the 4-in-1 series.
+  const doses = getSeries(vaccine, history).doses.filter((other) =>
+    isCountedToward(vaccine, other.vaccine),
+  );
   const conflictTests = {
     duplicate: (other) => other.doseNo === doseNo,
     mustBeLater: (other) => other.doseNo < doseNo && other.date >= history.date,

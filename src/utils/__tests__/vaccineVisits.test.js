@@ -45,6 +45,7 @@ describe('findDoseConflict', () => {
   const givenDoses = listGivenDoses([
     buildVaccineRecord('pcv', 2, '2025-02-10'),
     buildVaccineRecord('dpt_ipv', 1, '2025-01-10'),
+    buildVaccineRecord('dpt_ipv_hib', 4, '2026-03-10'),
     buildVaccineRecord('influenza', 1, '2025-10-10'),
   ]);
 
@@ -55,6 +56,8 @@ describe('findDoseConflict', () => {
     ['pcv', 1, '2025-01-10', undefined],
     ['pcv', 3, '2025-02-11', undefined],
     ['dpt_ipv_hib', 1, '2025-02-10', 'duplicate'],
+    ['dpt_ipv', 4, '2025-11-10', 'duplicate'],
+    ['hib', 4, '2025-11-10', undefined],
     ['influenza', 1, '2026-01-10', 'duplicate'],
     ['influenza', 1, '2026-09-28', undefined],
   ])('%s dose %i on %s gives %s', (vaccineCode, doseNo, date, expectedReason) => {
