@@ -102,12 +102,16 @@ defineScreenshots('health-states', async ({ openHome, capture, translate, now })
 
   await openSection('vaccines');
   await capture(page, 'vaccines-empty');
-  await scrollTo(page.getByText(translate('health.vaccines.groups.askDoctor'), { exact: true }));
+  await scrollTo(page.getByText(translate('health.vaccines.groups.expired'), { exact: true }));
   await capture(page, 'vaccines-expired');
   await openRoute(page, 'VaccineVisit', { childId: 'hana' });
   await press('common.save');
   await capture(page, 'visit-error');
   await press('common.close');
+  await openRoute(page, 'VaccineVisit', { childId: 'hana', vaccineCode: 'pcv', doseNo: 1 });
+  await press('common.save');
+  await scrollTo(page.getByText(translate('health.vaccines.groups.consultDoctor')));
+  await capture(page, 'vaccines-late-start');
 
   await openSection('illness');
   await capture(page, 'illness-empty');

@@ -5,6 +5,7 @@ import {
   TEMPERATURE_METRIC,
 } from '../constants/health';
 import { addMonthsToDate } from '../utils/dates';
+import { formatSigned } from './balanceText';
 import { formatDate, formatTime, joinDetails, joinList } from './formatters';
 import i18next from '.';
 
@@ -28,9 +29,10 @@ export function formatTemperature(tempC) {
 
 /** Formats the result of `getLatestChange`, as in "+0.3 kg in 36 days". */
 export function describeGrowthChange({ difference, dayCount }, metric) {
-  const amount = formatMetricValue(Math.abs(difference), { ...metric, minDecimals: 1 });
-  const sign = { [-1]: '−', 0: '±', 1: '+' }[Math.sign(difference)];
-  return translate('health.growth.change', { change: sign + amount, count: dayCount });
+  const change = formatSigned(difference, (value) =>
+    formatMetricValue(value, { ...metric, minDecimals: 1 }),
+  );
+  return translate('health.growth.change', { change, count: dayCount });
 }
 
 export function describeGrowthEntry({ weightKg, heightCm, headCm }) {

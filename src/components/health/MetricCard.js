@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GROWTH_METRICS } from '../../constants/health';
 import { RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -8,6 +8,8 @@ import { describeGrowthChange, formatMetricNumber } from '../../i18n/healthText'
 import { getLatestChange } from '../../utils/growth';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
+
+const MIN_CARD_WIDTH = 100;
 
 /** A value older than the latest entry shows its date, so that it is not taken for a current one. */
 function describeLatest(measurements, format, latestEntryDate) {
@@ -27,6 +29,7 @@ export default function MetricCard({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
   const format = GROWTH_METRICS[metric];
   const latest = measurements.at(-1);
   const colorStyle = {
@@ -40,7 +43,7 @@ export default function MetricCard({
       aria-checked={isSelected}
       isRepeatable
       onPress={onPress}
-      style={[styles.card, isCompact && styles.compactCard, colorStyle]}
+      style={[styles.card, isCompact && styles.compactCard, colorStyle, { flexBasis }]}
     >
       <AppText size="small" color="textMuted">
         {t(`health.growth.metrics.${metric}`)}
@@ -63,7 +66,7 @@ export default function MetricCard({
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    flexBasis: 100,
+    flexShrink: 1,
     padding: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1.5,

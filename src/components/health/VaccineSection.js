@@ -17,11 +17,8 @@ import GivenVaccineRow from './GivenVaccineRow';
 import ReminderBanner from './ReminderBanner';
 import UpcomingDoseRow from './UpcomingDoseRow';
 
-const STATUSES_BY_GROUP = {
-  overdue: ['overdue'],
-  upcoming: ['upcoming'],
-  askDoctor: ['consultDoctor', 'expired'],
-};
+/** A dose without a date sends no reminder, so it is listed above those that are years away. */
+const STATUS_ORDER = ['overdue', 'consultDoctor', 'upcoming', 'expired'];
 
 export default function VaccineSection({ child, header }) {
   const { t } = useTranslation();
@@ -38,11 +35,11 @@ export default function VaccineSection({ child, header }) {
   const isHistoryMissing =
     givenDoses.length === 0 && upcomingDoses.some(({ status }) => status !== 'upcoming');
 
-  function renderGroup([group, statuses]) {
-    const doses = upcomingDoses.filter(({ status }) => statuses.includes(status));
+  function renderGroup(status) {
+    const doses = upcomingDoses.filter((dose) => dose.status === status);
     return (
-      <Fragment key={group}>
-        {doses.length > 0 && <SectionHeader title={t(`health.vaccines.groups.${group}`)} />}
+      <Fragment key={status}>
+        {doses.length > 0 && <SectionHeader title={t(`health.vaccines.groups.${status}`)} />}
         {doses.map((dose) => (
           <UpcomingDoseRow
             key={dose.vaccineCode}
@@ -67,7 +64,7 @@ export default function VaccineSection({ child, header }) {
           action={{ ...addAction, label: t('health.vaccines.enterHistory') }}
         />
       )}
-      {Object.entries(STATUSES_BY_GROUP).map(renderGroup)}
+      {STATUS_ORDER.map(renderGroup)}
       <SectionHeader title={t('health.vaccines.groups.given')} action={addAction} />
       {givenDoses.length === 0 && <AppText color="textMuted">{t('health.vaccines.empty')}</AppText>}
       {groupDosesByVaccine(givenDoses).map(({ vaccine, doses }) => (

@@ -52,20 +52,32 @@ function renderEntries(child, entries) {
   return renderTable(columns, rows);
 }
 
-/** The charts include earlier measurements, since a curve needs them. The table has the period's. */
+/** A doctor needs a recent weight, so a period without one also gets the last one before it. */
+function renderPeriodEntries(child, entries, firstDate) {
+  const periodEntries = entries.filter(({ date }) => date >= firstDate);
+  const lastWeightEntry = entries.filter(({ weightKg }) => weightKg !== null).at(-1);
+  if (lastWeightEntry && lastWeightEntry.date < firstDate) {
+    return [
+      renderEntries(child, [lastWeightEntry, ...periodEntries]),
+      renderNote(
+        i18next.t('health.report.earlierWeight', { date: formatDate(lastWeightEntry.date) }),
+      ),
+    ];
+  }
+  return periodEntries.length > 0
+    ? renderEntries(child, periodEntries)
+    : html`<p>${i18next.t('health.noRecords')}</p>`;
+}
+
+/** The charts include earlier measurements, since a curve needs them. */
 export function renderGrowthPart({ child, growthEntries, firstDate, lastDate }) {
   const entries = sortGrowthEntries(growthEntries).filter(({ date }) => date <= lastDate);
-  const periodEntries = entries.filter(({ date }) => date >= firstDate);
 
   return html`<section>
     <div class="unbroken">
       <h2>${i18next.t('health.sections.growth')}</h2>
       ${entries.length > 0 && renderCharts(child, entries)}
     </div>
-    ${
-      periodEntries.length > 0
-        ? renderEntries(child, periodEntries)
-        : html`<p>${i18next.t('health.noRecords')}</p>`
-    }
+    ${renderPeriodEntries(child, entries, firstDate)}
   </section>`;
 }

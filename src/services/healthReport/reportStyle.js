@@ -65,7 +65,6 @@ export const REPORT_STYLE = html`<style>
     display: flex;
     flex-wrap: wrap;
     gap: 6pt 26pt;
-    margin-bottom: 4pt;
     padding: 9pt 12pt;
     border-radius: 6pt;
     background: ${colors.card};
@@ -74,6 +73,9 @@ export const REPORT_STYLE = html`<style>
   .note {
     color: ${colors.textMuted};
     font-size: 8pt;
+  }
+  .note {
+    margin-top: 4pt;
   }
   dd {
     font-size: 11pt;

@@ -5,21 +5,24 @@ import AppText from '../../../components/common/AppText';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormSheet from '../../../components/forms/FormSheet';
 import SwitchField from '../../../components/forms/SwitchField';
+import { useGivenDoses } from '../../../hooks/useHealthRecords';
 import { useRecord } from '../../../hooks/useRecords';
 import { getVaccineName } from '../../../i18n/vaccineText';
 import { updateChild } from '../../../services/childService';
-import { getVaccine, listProducts } from '../../../utils/vaccines';
+import { getVaccine, isCountedToward, listProducts } from '../../../utils/vaccines';
 import { findSelectedProduct } from '../../../utils/vaccineSeries';
 
 const ROTAVIRUS = getVaccine('rota1');
 const MUMPS = getVaccine('mumps');
 const INFLUENZA = getVaccine('influenza');
 
-function toFormValues({ vaccineSelections }) {
+/** A recorded rotavirus dose decides the product, so the form opens with that one. */
+function toFormValues({ vaccineSelections }, givenDoses) {
   const findCode = (vaccine) =>
     findSelectedProduct(vaccine, vaccineSelections)?.vaccineCode ?? null;
+  const rotavirusDose = givenDoses.find(({ vaccine }) => isCountedToward(vaccine, ROTAVIRUS));
   return {
-    rotavirus: findCode(ROTAVIRUS),
+    rotavirus: rotavirusDose?.vaccine.vaccineCode ?? findCode(ROTAVIRUS),
     influenza: findCode(INFLUENZA),
     isMumpsFollowed: findCode(MUMPS) !== null,
   };
@@ -34,7 +37,8 @@ export default function VaccineSelectionSheet({ route }) {
   const { t } = useTranslation();
   // Edits are computed against the version that the form opened with.
   const [child] = useState(useRecord('children', route.params.childId));
-  const form = useForm({ defaultValues: toFormValues(child) });
+  const givenDoses = useGivenDoses(child.id);
+  const form = useForm({ defaultValues: toFormValues(child, givenDoses) });
 
   const renderProductField = (name, vaccine) => (
     <ChoiceField

@@ -54,6 +54,17 @@ test('earlier measurements are charted but not tabulated, and later ones are lef
   expect(countMatches(report, '<circle')).toBe(2);
 });
 
+test('a period without a weight has the last one before it', () => {
+  const growthEntries = [
+    buildGrowthEntry('2025-01-01', { weightKg: 6.11 }),
+    buildGrowthEntry('2025-03-01', { weightKg: 7.22 }),
+    buildGrowthEntry('2025-06-01', { heightCm: 70.5 }),
+  ];
+  const report = createReport({ growthEntries });
+  expect(report.match(/[\d.]+ (kg|cm)/g)).toEqual(['7.22 kg', '70.5 cm']);
+  expect(report).toContain('The last one is from 1 Mar 2025.');
+});
+
 test('vaccines from before the period are listed, and a duplicate once', () => {
   const record = buildVaccineRecord('hepb', 1, '2024-11-05');
   expect(countMatches(createReport({ vaccineRecords: [record, record] }), '5 Nov 2024')).toBe(1);

@@ -172,3 +172,9 @@ test('a correction cannot take the number of another dose', async () => {
   await press('Save');
   expect(screen.getByText(/dose 1 is already recorded/)).toBeOnTheScreen();
 });
+
+test('the selection opens with the recorded rotavirus product', async () => {
+  await renderVaccines([buildVaccineRecord('rota5', 1, '2025-05-20')]);
+  await press(/^Vaccines to follow/);
+  expect(screen.getByRole('radio', { name: 'RotaTeq, 3 doses' })).toBeChecked();
+});
