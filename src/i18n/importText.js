@@ -29,8 +29,3 @@ export function describeDateRange({ firstDate, lastDate }) {
     ? formatDate(firstDate)
     : i18next.t('import.dateRange', { first: formatDate(firstDate), last: formatDate(lastDate) });
 }
-
-/** Translates a plural key whose text shows `count` as `{{number}}`, with grouped thousands. */
-export function translateCount(key, count, values) {
-  return i18next.t(key, { count, number: formatNumber(count), ...values });
-}

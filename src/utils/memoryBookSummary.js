@@ -1,6 +1,6 @@
 import { getCareTotals } from './careTotals';
-import { countDaysBetween, getDateRange, toDateString } from './dates';
-import { getEarliest, getFirstDate, getLastDate, getLatest, toMonth } from './memoryMonths';
+import { addDaysToDate, countDaysBetween, getDateRange, toDateString } from './dates';
+import { getEarliest, getFirstDate, getLastDate, getLatest } from './memoryMonths';
 import { isInRange } from './partitions';
 import { listWorkItems, sumMinutesByParent } from './workload';
 
@@ -22,11 +22,14 @@ export function summarizeMeasurement(growthEntries, field, firstDate, lastDate) 
   return { value: latest[field], change: baseline === latest ? null : change };
 }
 
-/** Days before the birth, before the log began or after today do not count towards an average. */
+/**
+ * Days before the birth, before the log began or after today do not count towards an average. A log
+ * that began by the day after the birth counts from the birth.
+ */
 function countLoggedDays({ month, birthDate, familyCreatedAt, firstEventAt, now }) {
   const logStartDate = toDateString(Math.min(familyCreatedAt, firstEventAt));
-  const firstDate =
-    toMonth(birthDate) === month ? birthDate : getLatest([getFirstDate(month), logStartDate]);
+  const startDate = logStartDate <= addDaysToDate(birthDate, 1) ? birthDate : logStartDate;
+  const firstDate = getLatest([getFirstDate(month), startDate]);
   const lastDate = getEarliest([getLastDate(month), toDateString(now)]);
   return Math.max(1, countDaysBetween(firstDate, lastDate) + 1);
 }

@@ -4,7 +4,7 @@ import { canUndoImport } from '../../../functions/src/domain/importRecords';
 import { useFamily, useParentLookup, useUid } from '../../hooks/useFamily';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
-import { describeDateRange, translateCount } from '../../i18n/importText';
+import { describeDateRange } from '../../i18n/importText';
 import { requestConfirmation } from '../../services/dialogService';
 import { showErrorToast } from '../../services/errorService';
 import { showToast } from '../../services/toastService';
@@ -28,7 +28,7 @@ function ImportRow({ entry }) {
   async function handleUndo() {
     const isConfirmed = await requestConfirmation({
       title: t('import.undoTitle'),
-      message: translateCount('import.undoMessage', entry.addedCount),
+      message: t('import.undoMessage', { count: entry.addedCount }),
       confirmLabel: t('import.undoConfirm'),
     });
     if (isConfirmed) {
@@ -63,7 +63,7 @@ function ImportRow({ entry }) {
       accessory={undoButton}
     >
       <AppText size="small" color="textMuted">
-        {translateCount('import.recordCount', entry.addedCount)}
+        {t('import.recordCount', { count: entry.addedCount })}
       </AppText>
       {entry.status !== 'complete' && !isUndoing && (
         <AppText size="small" weight="medium" color="warning">

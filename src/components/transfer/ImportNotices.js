@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useClock';
-import { formatDate } from '../../i18n/formatters';
-import { translateCount } from '../../i18n/importText';
+import { formatDate, joinList } from '../../i18n/formatters';
 import { updateChild } from '../../services/childService';
 import { requestConfirmation } from '../../services/dialogService';
 import { findBirthDateConflict } from '../../utils/import/importPreview';
@@ -9,9 +8,17 @@ import { findDateError } from '../../utils/timeValidation';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 
-const NOTICE_APPEARANCES = {
-  vaccine: { tone: 'primary', icon: 'needle' },
-  formulaTotal: { tone: 'warning', icon: 'baby-bottle-outline' },
+const describeFirstDate = (dates) => ({ date: formatDate(dates[0]) });
+
+/** Each notice's banner, and the function that turns its values into those of its text. */
+const NOTICES = {
+  vaccine: { tone: 'primary', icon: 'needle', describeValues: describeFirstDate },
+  formulaTotal: { tone: 'warning', icon: 'baby-bottle-outline', describeValues: describeFirstDate },
+  ignoredColumns: {
+    tone: 'warning',
+    icon: 'table-column-remove',
+    describeValues: (titles) => ({ titles: joinList(titles) }),
+  },
 };
 
 /** Warns when the file seems to be about another child than `child`. */
@@ -69,20 +76,21 @@ function BirthDateBanner({ preview, child }) {
 
 /** What a parent should know before importing `preview` for `child`, which can be undefined. */
 export default function ImportNotices({ preview, child }) {
-  useTranslation();
+  const { t } = useTranslation();
+
+  function renderNotice([notice, values]) {
+    const { tone, icon, describeValues } = NOTICES[notice];
+    const message = t(`import.notices.${notice}`, {
+      count: values.length,
+      ...describeValues(values),
+    });
+    return <Banner key={notice} tone={tone} icon={icon} message={message} />;
+  }
 
   return (
     <>
       {child && <BirthDateBanner preview={preview} child={child} />}
-      {Object.entries(preview.notices).map(([notice, dates]) => (
-        <Banner
-          key={notice}
-          {...NOTICE_APPEARANCES[notice]}
-          message={translateCount(`import.notices.${notice}`, dates.length, {
-            date: formatDate(dates[0]),
-          })}
-        />
-      ))}
+      {Object.entries(preview.notices).map(renderNotice)}
     </>
   );
 }

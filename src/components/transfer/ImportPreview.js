@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChildren, useSelectedChild } from '../../hooks/useChildren';
 import { joinDetails } from '../../i18n/formatters';
-import { describeDateRange, translateCount } from '../../i18n/importText';
+import { describeDateRange } from '../../i18n/importText';
 import { getErrorMessage } from '../../services/errorService';
 import { countRecords, findMatchingChild } from '../../utils/import/importPreview';
 import AppText from '../common/AppText';
@@ -50,7 +50,7 @@ export default function ImportPreview({ state, onImport, onCancel }) {
             {joinDetails([t(`import.sources.${preview.source}`), preview.child?.name])}
           </AppText>
           <AppText size="heading" weight="bold">
-            {translateCount('import.recordCount', recordCount)}
+            {t('import.recordCount', { count: recordCount })}
           </AppText>
           <AppText>{describeDateRange(preview)}</AppText>
         </View>
@@ -60,7 +60,7 @@ export default function ImportPreview({ state, onImport, onCancel }) {
         </AppText>
         {preview.skippedRows.length > 0 && (
           <AppText size="small" weight="medium" color="warning">
-            {translateCount('import.skippedBelow', preview.skippedRows.length)}
+            {t('import.skippedBelow', { count: preview.skippedRows.length })}
           </AppText>
         )}
       </Card>
@@ -80,7 +80,7 @@ export default function ImportPreview({ state, onImport, onCancel }) {
       <ImportNotices preview={preview} child={child} />
       <OfflineBanner message={t('import.offline')} />
       <Button
-        label={isInterrupted ? t('import.resume') : translateCount('import.submit', recordCount)}
+        label={isInterrupted ? t('import.resume') : t('import.submit', { count: recordCount })}
         disabled={!child}
         onPress={() => onImport(childId)}
       />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
-import { translateCount } from '../../i18n/importText';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
 import { countRecords } from '../../utils/import/importPreview';
 import Button from '../common/Button';
@@ -17,7 +16,7 @@ export default function ImportSummary({ state: { preview, childId, addedCount },
   const existingCount = countRecords(preview.records) - addedCount;
   const sentences = [
     addedCount > 0 && t('import.addedFor', { name: child?.name }),
-    existingCount > 0 && translateCount('import.existing', existingCount),
+    existingCount > 0 && t('import.existing', { count: existingCount }),
   ];
 
   return (
@@ -25,7 +24,7 @@ export default function ImportSummary({ state: { preview, childId, addedCount },
       <EmptyState
         icon="check-bold"
         tone="success"
-        title={addedCount > 0 ? translateCount('import.added', addedCount) : t('import.nothingNew')}
+        title={addedCount > 0 ? t('import.added', { count: addedCount }) : t('import.nothingNew')}
         message={sentences.filter(Boolean).join('\n')}
       />
       {isDownloading && <HistoryGapBanner />}

@@ -4,7 +4,6 @@ import Button from '../../components/common/Button';
 import LoadingState from '../../components/common/LoadingState';
 import OnboardingLayout from '../../components/onboarding/OnboardingLayout';
 import { useDeletionProgress } from '../../hooks/useDeletionProgress';
-import { formatNumber } from '../../i18n/formatters';
 import { signOut } from '../../services/authService';
 import { getErrorMessage } from '../../services/errorService';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -16,7 +15,7 @@ export default function DeletionProgressScreen() {
   const { isOnline, deletedCount, error, retry } = useDeletionProgress();
   const progress =
     deletedCount > 0
-      ? t('account.progress.deleted', { count: deletedCount, total: formatNumber(deletedCount) })
+      ? t('account.progress.deleted', { count: deletedCount })
       : t('account.progress.starting');
 
   return (

@@ -6,7 +6,6 @@ import { toDateString } from '../../utils/dates';
 import { html } from '../../utils/html';
 import { getTextStyleName } from '../../utils/memoryBookLayout';
 import { getToneStyle, renderAvatar, renderIcon, renderPhoto } from './bookGraphics';
-import { translateCount } from './bookSummary';
 
 function renderCaption({ kind, text, date, createdBy }, { child, getParent }) {
   const author = getParent(createdBy);
@@ -52,7 +51,7 @@ export function renderThanks({ items, hasHeading, chapter }, { getParent }) {
     </div>`;
   }
   const heading = html`<h3>
-    ${renderIcon('heart')}${translateCount('memoryBook.thankYous', chapter.thankYouCount)}
+    ${renderIcon('heart')}${i18next.t('memoryBook.thankYous', { count: chapter.thankYouCount })}
   </h3>`;
 
   return html`<div style="${getToneStyle('breast')}">

@@ -5,10 +5,6 @@ import { formatAgeInMonth, formatMonth } from '../../i18n/memoryText';
 import { html } from '../../utils/html';
 import { renderAvatar, renderTile } from './bookGraphics';
 
-/** Translates a plural text whose `{{amount}}` is `count` with thousands separators. */
-export const translateCount = (key, count) =>
-  i18next.t(key, { count, amount: formatNumber(count) });
-
 export const formatHours = (minutes) =>
   minutes < 600
     ? formatDuration(minutes)
@@ -39,7 +35,7 @@ function listCareTiles({ totals, dayCount }) {
   const { counts, feedCount, bottleMl, sleepMinutes } = totals;
   // Below one a day, as when a family logs only now and then, the total says more than an average.
   function createCountTile(type, count, breakdown) {
-    const total = translateCount('memoryBook.countInAll', count);
+    const total = i18next.t('memoryBook.countInAll', { count });
     const amount = Number((count / dayCount).toFixed(1));
     const [value, detail] =
       count >= dayCount ? [i18next.t('memoryBook.countPerDay', { amount }), total] : [total];
@@ -49,10 +45,10 @@ function listCareTiles({ totals, dayCount }) {
 
   return [
     createCountTile('bottle', feedCount, [
-      counts.breast > 0 && translateCount('memoryBook.breastfeeds', counts.breast),
+      counts.breast > 0 && i18next.t('memoryBook.breastfeeds', { count: counts.breast }),
       counts.bottle > 0 &&
         joinDetails([
-          translateCount('memoryBook.bottles', counts.bottle),
+          i18next.t('memoryBook.bottles', { count: counts.bottle }),
           bottleMl > 0 && bottleVolume,
         ]),
     ]),

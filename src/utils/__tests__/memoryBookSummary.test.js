@@ -33,6 +33,16 @@ describe('the days of an average', () => {
     ['a whole month', {}, 31],
     ['the current month', { now: '2025-05-21T10:00' }, 21],
     ['the month of birth', { birthDate: '2025-05-20', now: '2025-05-21T10:00' }, 2],
+    [
+      'a log begun the day after the birth',
+      { birthDate: '2025-05-20', createdAt: '2025-05-21T08:00' },
+      12,
+    ],
+    [
+      'a log begun later in the month of birth',
+      { birthDate: '2025-05-02', createdAt: '2025-05-21T08:00' },
+      11,
+    ],
     ['the month in which the family was created', { createdAt: '2025-05-17T10:00' }, 15],
     ['the first month of an import', { createdAt: '2025-09-01T10:00' }, 11],
   ])('%s', (_name, options, expected) => {

@@ -34,7 +34,7 @@ export function createRowCollector({ now = Infinity } = {}) {
   const skippedRows = [];
   const sleepStarts = [];
   const sourceKeys = new Set();
-  const noticeDates = {};
+  const noticeValues = {};
   const range = { first: Infinity, last: -Infinity };
   let child = null;
 
@@ -105,14 +105,14 @@ export function createRowCollector({ now = Infinity } = {}) {
     sleepStart: addTimedRow,
     child: addChild,
     skip: (row) => skipRow(row, { reason: row.reason }),
-    notice: ({ notice, date }) => (noticeDates[notice] ??= new Set()).add(date),
+    notice: ({ notice, value }) => (noticeValues[notice] ??= new Set()).add(value),
     progress: () => {},
   };
 
   return {
     addRow: (row) => handlers[row.role](row),
 
-    /** `firstDate` and `lastDate` are null without records. `notices` maps each to its dates. */
+    /** `firstDate` and `lastDate` are null without records. `notices` maps each to its values. */
     getResult() {
       pairSleepStarts();
       const hasRecords = range.first <= range.last;
@@ -123,7 +123,7 @@ export function createRowCollector({ now = Infinity } = {}) {
         lastDate: hasRecords ? toDateString(range.last) : null,
         child,
         notices: Object.fromEntries(
-          Object.entries(noticeDates).map(([notice, dates]) => [notice, [...dates].sort()]),
+          Object.entries(noticeValues).map(([notice, values]) => [notice, [...values].sort()]),
         ),
       };
     },

@@ -8,13 +8,18 @@ import { appendListItems } from '../textLists';
 // - 'sleepStart': `{ at, note, sourceKey }`, which belongs to the sleep that covers it
 // - 'skip': `{ reason }`
 // - 'child': `{ name, date, age }`, from the heading of a day
-// - 'notice': `{ notice, date }`, which the preview mentions
+// - 'notice': `{ notice, value }`, a date or a column title that the preview mentions
 // - 'progress': no content; it lets the caller pause during a first pass over the file
 // A reader that makes two passes gives each row a `progress` from 0 to 1.
+
+/** A line with a sentence is a comment, and can name a food that the child has not eaten. */
+const SENTENCE_END_PATTERN = /[。！？!?]/;
 
 const createRecordRow = (collection, fields) => ({ role: 'record', collection, fields });
 
 export const createSkipRow = (reason) => ({ role: 'skip', reason });
+
+export const createNoticeRow = (notice, value) => ({ role: 'notice', notice, value });
 
 export const createCareRow = (values) =>
   createRecordRow('careEvents', createCareEventFields(values));
@@ -37,7 +42,8 @@ export function splitFoods(text) {
   if (text.length > MAX_LENGTHS.note) {
     return { foods: [], note: text };
   }
-  const foods = appendListItems([], text);
+  const listLines = text.split('\n').filter((line) => !SENTENCE_END_PATTERN.test(line));
+  const foods = appendListItems([], listLines.join('\n'));
   const countLetters = (value) => value.replace(/[\s,，、;；]/g, '').length;
   if (!isTextList(foods)) {
     return { foods: [], note: text };
@@ -45,12 +51,16 @@ export function splitFoods(text) {
   return { foods, note: countLetters(foods.join('')) === countLetters(text) ? '' : text };
 }
 
-/** Returns `side`, `leftMin` and `rightMin`. A side is undefined if unused and null if untimed. */
-export function getNursingFields(leftMin, rightMin) {
+/**
+ * Returns `side`, `leftMin` and `rightMin`. Minutes are undefined for an unused side and null for an
+ * untimed one. As on a timed feed, `side` is `lastSide` when both sides have minutes.
+ */
+export function getNursingFields(leftMin, rightMin, lastSide) {
   const [hasLeft, hasRight] = [leftMin, rightMin].map((minutes) => minutes === null || minutes > 0);
   const singleSide = (hasLeft && 'l') || (hasRight && 'r') || null;
+  const bothSides = (leftMin && rightMin && lastSide) || 'both';
   return {
-    side: hasLeft && hasRight ? 'both' : singleSide,
+    side: hasLeft && hasRight ? bothSides : singleSide,
     leftMin: leftMin || null,
     rightMin: rightMin || null,
   };

@@ -15,7 +15,6 @@ import ProgressCard from '../../../components/transfer/ProgressCard';
 import SkippedRow from '../../../components/transfer/SkippedRow';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useImportFlow } from '../../../hooks/useImportFlow';
-import { translateCount } from '../../../i18n/importText';
 import { requestConfirmation } from '../../../services/dialogService';
 import { countRecords } from '../../../utils/import/importPreview';
 
@@ -60,7 +59,7 @@ function UploadingStep({ flow }) {
   const { t } = useTranslation();
   return (
     <ProgressCard
-      title={translateCount('import.uploading', countRecords(flow.state.preview.records))}
+      title={t('import.uploading', { count: countRecords(flow.state.preview.records) })}
       message={t('import.keepOpen')}
       progress={flow.state.progress}
       action={{ label: t('import.pause'), onPress: flow.pauseUpload }}
@@ -117,7 +116,7 @@ export default function ImportScreen({ navigation }) {
     >
       <Step flow={flow} />
       {skippedRows.length > 0 && (
-        <SectionHeader title={translateCount('import.skippedCount', skippedRows.length)} />
+        <SectionHeader title={t('import.skippedCount', { count: skippedRows.length })} />
       )}
     </Screen>
   );

@@ -113,11 +113,22 @@ describe('events', () => {
     ['母乳 左 8分', { side: 'l', leftMin: 8, rightMin: null }],
     ['母乳 右8分', { side: 'r', leftMin: null, rightMin: 8 }],
     ['母乳 左 8分 / 右 6分', { side: 'both', leftMin: 8, rightMin: 6 }],
+    ['母乳 左 8分 → 右 6分', { side: 'r', leftMin: 8, rightMin: 6 }],
+    ['母乳 左8分 ▶ 右6分', { side: 'r' }],
+    ['Breastfeeding L 8m ← R 6m', { side: 'l' }],
+    ['母乳 左 8分 → 右 0分', { side: 'l', rightMin: null }],
+    ['母乳 左 → 右', { side: 'both', leftMin: null, rightMin: null }],
     [
       '母乳 左8分 ◀ 右6分 (50ml)  眠そう',
-      { leftMin: 8, rightMin: 6, amountMl: 50, note: '眠そう' },
+      { side: 'l', leftMin: 8, rightMin: 6, amountMl: 50, note: '眠そう' },
     ],
     ['母乳   左から飲まない', { type: 'breast', side: null, note: '左から飲まない' }],
+    ['母乳   左 が痛い', { side: null, note: '左 が痛い' }],
+    ['ミルク   20ml残した', { amountMl: null, note: '20ml残した' }],
+    ['さんぽ  (10分) くらい', { endAt: null, note: 'さんぽ\n(10分) くらい' }],
+    ['うんち   (ふつう) かも', { note: '(ふつう) かも' }],
+    ['メモ   (予定) 明日は健診', { type: 'note', note: '(予定) 明日は健診' }],
+    ['離乳食   おかゆ\n明日は卵、小麦。', { foods: ['おかゆ'], note: 'おかゆ\n明日は卵、小麦。' }],
     ['ミルク   ', { type: 'bottle', amountMl: null }],
     ['ミルク　１２０ｍｌ', { type: 'bottle', amountMl: 120, note: '' }],
     ['Formula 4oz', { type: 'bottle', amountMl: 118 }],
@@ -173,7 +184,7 @@ describe('events', () => {
   test('a vaccination is a note with a notice', () => {
     const text = buildPiyoLogText(['09:00   予防接種   BCG']);
     expect(parseExportFile(text).careEvents).toMatchObject([{ note: '予防接種 BCG' }]);
-    expect(listRows(text, 'notice')).toMatchObject([{ notice: 'vaccine', date: '2025-06-01' }]);
+    expect(listRows(text, 'notice')).toMatchObject([{ notice: 'vaccine', value: '2025-06-01' }]);
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { createSkipRow, createSourceKeyGenerator } from '../rows';
+import { createNoticeRow, createSkipRow, createSourceKeyGenerator } from '../rows';
 import { mapRow } from './mapRow';
 import { readTable, toKeyword } from './readTable';
 import {
@@ -51,8 +51,9 @@ export function* readHuckleberryRows(lines, { startIndex, dateOrder }) {
   }
 
   for (const tableRow of tableRows) {
-    const { line, text } = tableRow;
+    const { line, text, ignoredTitles } = tableRow;
     const progress = (1 + line / lines.length) / 2;
-    yield* readRow(tableRow).map((row) => ({ ...row, line, text, progress }));
+    const notices = ignoredTitles.map((title) => createNoticeRow('ignoredColumns', title));
+    yield* [...readRow(tableRow), ...notices].map((row) => ({ ...row, line, text, progress }));
   }
 }

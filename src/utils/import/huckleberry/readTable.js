@@ -74,13 +74,15 @@ function* readCsvRows(lines, startIndex) {
 
 /**
  * Yields the filled rows below the header `lines[startIndex]` as `{ line, text, cells,
- * hasExtraCells }`, where `cells` has the keys of COLUMN_TITLES.
+ * hasExtraCells, ignoredTitles }`. `cells` has the keys of COLUMN_TITLES, and `ignoredTitles` names
+ * the other columns that the row fills, such as Logged By.
  */
 export function* readTable(lines, startIndex) {
   const rows = readCsvRows(lines, startIndex);
   const header = rows.next().value.values;
   const columnIndexes = findColumnIndexes(header);
-  const isFilled = (value) => value.trim() !== '';
+  const knownIndexes = new Set(columnIndexes.map(([, index]) => index));
+  const isFilled = (value = '') => value.trim() !== '';
 
   for (const { line, text, values } of rows) {
     const cells = Object.fromEntries(
@@ -88,7 +90,11 @@ export function* readTable(lines, startIndex) {
     );
     const isRepeatedHeader = toKeyword(cells.type) === 'type';
     if (!isRepeatedHeader && values.some(isFilled)) {
-      yield { line, text, cells, hasExtraCells: values.slice(header.length).some(isFilled) };
+      const hasExtraCells = values.slice(header.length).some(isFilled);
+      const ignoredTitles = header
+        .map((title, index) => title.trim() || `#${index + 1}`)
+        .filter((_title, index) => !knownIndexes.has(index) && isFilled(values[index]));
+      yield { line, text, cells, hasExtraCells, ignoredTitles };
     }
   }
 }

@@ -7,7 +7,9 @@ const MAX_VALUE_LENGTH = 80;
 const MINUTES = '\\d{1,4} ?(?:分|min|m)';
 const DURATION = `(?:\\d{1,3} ?(?:時間|h)(?: ?${MINUTES})?|${MINUTES})(?![a-z])`;
 const SIDE = `([左右LR])(?: ?(${DURATION})|(?= |$))`;
-const SIDES_PATTERN = new RegExp(`^${SIDE}(?: ?[/→▶←◀][\\ufe0e\\ufe0f]? ?${SIDE})?`);
+const SIDES_PATTERN = new RegExp(`^${SIDE}(?: ?([/→▶←◀])[\\ufe0e\\ufe0f]? ?${SIDE})?`);
+/** The left side is always printed first, and an arrow points to the side that was used last. */
+const LAST_SIDES_BY_ARROW = { '→': 'r', '▶': 'r', '←': 'l', '◀': 'l' };
 const DURATION_PATTERN = new RegExp(`^\\( ?(?:(${DURATION})|!) ?\\)`);
 const PARENTHESES_PATTERN = /^\(([^()\n]*)\)/;
 const DEFAULT_STOOL_TOKEN_PATTERN = /^(ふつう|normal)$/i;
@@ -38,8 +40,9 @@ export function readDuration(text) {
 
 export function readNursing(text) {
   const [matchedText, ...groups] = SIDES_PATTERN.exec(foldStart(text)) ?? [];
+  const [firstSide, arrow, secondSide] = [groups.slice(0, 2), groups[2], groups.slice(3)];
   const minutes = {};
-  for (const [side, duration] of [groups.slice(0, 2), groups.slice(2)].filter(([name]) => name)) {
+  for (const [side, duration] of [firstSide, secondSide].filter(([name]) => name)) {
     minutes['左L'.includes(side) ? 'left' : 'right'] = duration ? toMinutes(duration) : null;
   }
   const rest = getRest(text, matchedText?.length);
@@ -47,7 +50,7 @@ export function readNursing(text) {
   const volume = parentheses && readQuantity(parentheses[1], 'volume');
   const hasVolume = Boolean(volume) && volume.length === parentheses[1].length;
   return {
-    ...getNursingFields(minutes.left, minutes.right),
+    ...getNursingFields(minutes.left, minutes.right, LAST_SIDES_BY_ARROW[arrow]),
     amountMl: (hasVolume && volume.value) || null,
     note: hasVolume ? getRest(rest, parentheses[0].length) : rest,
   };

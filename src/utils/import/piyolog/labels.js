@@ -36,12 +36,20 @@ const LONGEST_LABELS_FIRST = Object.entries(LABELS_BY_KIND)
 /** The longest label and one more character. */
 const SEARCH_LENGTH = LONGEST_LABELS_FIRST[0].label.length + 1;
 
-/** Splits an event's text into `{ kind, label, rest }`. `kind` is 'custom' for an unknown label. */
+/** One space precedes a value, and two or more, or a line break, precede a note. */
+const NOTE_GAP_PATTERN = /^(\s\s|\n)/;
+
+/**
+ * Splits an event's text into `{ kind, label, rest, isNoteOnly }`. `kind` is 'custom' for an unknown
+ * label. `isNoteOnly` is true when the gap before `rest` shows that it starts with no value.
+ */
 export function splitLabel(body) {
   const start = foldWidth(body.slice(0, SEARCH_LENGTH)).toLowerCase();
   const known = LONGEST_LABELS_FIRST.find(
     ({ label }) => start.startsWith(label) && /^[\s(\d]?$/.test(start.charAt(label.length)),
   );
   const label = known ? body.slice(0, known.label.length) : body.split(/\s/, 1)[0];
-  return { kind: known?.kind ?? 'custom', label, rest: body.slice(label.length).trim() };
+  const rest = body.slice(label.length);
+  const isNoteOnly = NOTE_GAP_PATTERN.test(rest);
+  return { kind: known?.kind ?? 'custom', label, rest: rest.trim(), isNoteOnly };
 }

@@ -5,6 +5,7 @@ import {
   createGrowthRow,
   createIllnessRow,
   createMemoryRow,
+  createNoticeRow,
   createSkipRow,
   joinLines,
   splitFoods,
@@ -16,12 +17,17 @@ const SCHEDULED_PATTERN = /^[(（](予定|scheduled|planned)[)）]/i;
 const joinWords = (...words) => words.filter(Boolean).join(' ');
 const createCare = (type, { at }, values) => createCareRow({ type, startAt: at, ...values });
 
+/** Applies `readValue`, but keeps a note such as "20ml残した" from being read as the value. */
+function readOptionalValue({ rest, isNoteOnly }, readValue) {
+  return isNoteOnly ? { ...readValue(''), note: rest } : readValue(rest);
+}
+
 function mapNote(event) {
   return createCare('note', event, { note: joinWords(event.label, event.rest) });
 }
 
 function mapVolume(type, event, details) {
-  const { value, note } = readMeasurement(event.rest, 'volume');
+  const { value, note } = readOptionalValue(event, (text) => readMeasurement(text, 'volume'));
   return createCare(type, event, { amountMl: value || null, note: joinLines(details, note) });
 }
 
@@ -33,7 +39,7 @@ function mapWake({ at, rest }) {
 }
 
 function mapPoop(event) {
-  const { details, note } = readStool(event.rest);
+  const { details, note } = readOptionalValue(event, readStool);
   return createCare('diaper', event, { diaper: 'dirty', note: joinLines(details, note) });
 }
 
@@ -43,7 +49,7 @@ function mapFood(event, details) {
 }
 
 function mapPlay(event, details) {
-  const { minutes, note } = readDuration(event.rest);
+  const { minutes, note } = readOptionalValue(event, readDuration);
   const endAt = minutes === null ? null : event.at + minutes * MINUTE_MS;
   return createCare('play', event, { endAt, note: joinLines(details, note) });
 }
@@ -74,11 +80,14 @@ const mapIllnessNote = ({ at, label, rest }) =>
   createIllnessRow({ at, note: joinWords(label, rest) });
 
 const MAPPERS = {
-  breast: (event) => createCare('breast', event, readNursing(event.rest)),
+  breast: (event) => createCare('breast', event, readOptionalValue(event, readNursing)),
   formula: (event) => mapVolume('bottle', event),
   expressedMilk: (event) => mapVolume('bottle', event, event.label),
   pumping: (event) => mapVolume('pumping', event),
-  sleepStart: ({ rest }) => ({ role: 'sleepStart', note: readDuration(rest).note }),
+  sleepStart: (event) => ({
+    role: 'sleepStart',
+    note: readOptionalValue(event, readDuration).note,
+  }),
   wake: mapWake,
   pee: (event) => createCare('diaper', event, { diaper: 'wet', note: event.rest }),
   poop: mapPoop,
@@ -92,7 +101,7 @@ const MAPPERS = {
   height: (event) => mapGrowth(event, 'heightCm', 'length'),
   head: (event) => mapGrowth(event, 'headCm', 'length'),
   // The line has no vaccine code or dose number, so a parent records the dose in Health.
-  vaccine: (event) => [mapNote(event), { role: 'notice', notice: 'vaccine', date: event.date }],
+  vaccine: (event) => [mapNote(event), createNoticeRow('vaccine', event.date)],
   medicine: mapMedicine,
   milestone: ({ date, label, rest }) => createMemoryRow({ date, text: rest || label }),
   vomiting: mapSymptom,
@@ -103,9 +112,9 @@ const MAPPERS = {
   custom: mapNote,
 };
 
-/** Returns the rows of an event, which is `{ kind, label, rest, date, at }`. */
+/** Returns the rows of an event, which is the result of `splitLabel` with `date` and `at`. */
 export function mapEvent(event) {
-  return SCHEDULED_PATTERN.test(event.rest)
+  return SCHEDULED_PATTERN.test(event.rest) && (!event.isNoteOnly || event.kind === 'vaccine')
     ? [createSkipRow('scheduled')]
     : [MAPPERS[event.kind](event)].flat();
 }

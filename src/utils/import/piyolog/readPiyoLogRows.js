@@ -1,7 +1,13 @@
 import { findInvalidField } from '../../../../functions/src/domain/importRecords';
 import { MAX_LENGTHS } from '../../../../functions/src/domain/limits';
 import { toInstant } from '../../dates';
-import { createCareRow, createSkipRow, createSourceKeyGenerator, joinLines } from '../rows';
+import {
+  createCareRow,
+  createNoticeRow,
+  createSkipRow,
+  createSourceKeyGenerator,
+  joinLines,
+} from '../rows';
 import { splitLabel } from './labels';
 import { mapEvent } from './mapEvent';
 import { parseDay, splitEventLine } from './parseDay';
@@ -105,7 +111,7 @@ function* readDay({ date, lines }) {
     .filter(({ kind, role }) => kind === 'formula' && role === 'record')
     .reduce((total, { fields }) => total + fields.amountMl, 0);
   if (formulaTotalMl !== null && formulaTotalMl !== formulaMl) {
-    yield { role: 'notice', notice: 'formulaTotal', date, line: lines.at(-1).line };
+    yield { ...createNoticeRow('formulaTotal', date), line: lines.at(-1).line };
   }
 }
 

@@ -4,6 +4,7 @@ import {
   buildHuckleberryText,
   buildPiyoLogText,
   generateHuckleberryText,
+  HUCKLEBERRY_HEADER,
   readFixture,
 } from '../../../../../test/support/exportFiles';
 import { buildTestChild } from '../../../../../test/support/factories';
@@ -104,6 +105,13 @@ describe('the preview', () => {
     const { pickFiles } = await openImport();
     await pickFiles(createFile(buildHuckleberryText('Bath,2024-06-01 09:00')));
     expect(screen.getByText(/from before Hana was born/)).toBeOnTheScreen();
+  });
+
+  test('names a filled column that is not imported', async () => {
+    const { pickFiles } = await openImport();
+    const header = `${HUCKLEBERRY_HEADER},"Logged By","Unused"`;
+    await pickFiles(createFile(`${header}\nBath,2025-06-01 09:00,,,,,,,Ken,`));
+    expect(screen.getByText(/^This column isn’t imported: Logged By\./)).toBeOnTheScreen();
   });
 
   test('of a file without records offers no import', async () => {
