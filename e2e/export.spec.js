@@ -27,6 +27,8 @@ test('an export contains every record of the seeded family', async ({ openHome }
   const exportFile = (name) => captureSharedFile(page, () => getOption(name).click());
 
   const archive = JSON.parse((await exportFile(/^All records/)).text);
+  const photoArchive = JSON.parse((await exportFile(/^Photos/)).text);
+  const collections = { ...archive.collections, ...photoArchive.collections };
   expect(archive).toMatchObject({
     formatVersion: 1,
     isComplete: true,
@@ -36,7 +38,7 @@ test('an export contains every record of the seeded family', async ({ openHome }
   for (const collection of Object.keys(FAMILY_COLLECTIONS)) {
     const seeded = listSeeded(collection);
     const expected = collection === 'photos' ? seeded.map(toExportedPhoto) : seeded;
-    expect(sortById(archive.collections[collection]), collection).toEqual(sortById(expected));
+    expect(sortById(collections[collection]), collection).toEqual(sortById(expected));
   }
 
   for (const [name, collection] of [

@@ -6,5 +6,7 @@ export const IMPORT_SOURCE_ICONS = {
 /** The version of the JSON export. It rises when a field is removed or changes its meaning. */
 export const EXPORT_FORMAT_VERSION = 1;
 
-/** A file is built in memory, and 40 photos are up to 28 MB of base64. */
-export const PHOTOS_PER_EXPORT_FILE = 40;
+// A JSON file is built as one string, so its size is bounded: a year of one child's records is about
+// 9 MB, and 30 photos are at most 20 MB of base64.
+export const MONTHS_PER_EXPORT_FILE = 12;
+export const PHOTOS_PER_EXPORT_FILE = 30;

@@ -1,67 +1,64 @@
 import { useState } from 'react';
 import { parseInputs } from '../services/transfer/importReader';
 import { uploadImport } from '../services/transfer/importService';
-import { useAbortableTask } from './useAbortableTask';
+import { useTask } from './useTask';
 
-const INITIAL_STATE = { step: 'pick' };
+function getStep({ preview, childId, addedCount }, isRunning) {
+  if (addedCount !== undefined) {
+    return 'summary';
+  }
+  if (preview) {
+    return isRunning && childId ? 'uploading' : 'preview';
+  }
+  return isRunning ? 'parsing' : 'pick';
+}
 
 /**
  * The steps of an import: pick, parsing, preview, uploading and summary. After a failure, `state`
- * returns to the previous step with `error`, and keeps what a retry needs.
+ * returns to the previous step with `error`, and keeps what a retry needs. It has `childId` once an
+ * upload has started.
  */
 export function useImportFlow() {
-  const [state, setState] = useState(INITIAL_STATE);
-  const { runTask, abortTask } = useAbortableTask();
-
-  /** Runs `task({ signal, onProgress, showState })`. An aborted task changes no state. */
-  function runStep(task) {
-    return runTask((signal) => {
-      const showState = (nextState) => !signal.aborted && setState(nextState);
-      const onProgress = (progress) => showState((current) => ({ ...current, progress }));
-      return task({ signal, onProgress, showState });
-    });
-  }
+  const [results, setResults] = useState({});
+  const { progress, error, runTask, cancelTask } = useTask();
 
   function readInputs(getInputs, dateOrder) {
-    return runStep(async ({ showState, ...options }) => {
-      let inputs = [];
-      try {
-        inputs = await getInputs();
-        if (inputs.length > 0) {
-          showState({ step: 'parsing', progress: 0 });
-          const preview = await parseInputs(inputs, { ...options, dateOrder });
-          showState({ step: 'preview', preview });
+    return runTask(async ({ signal, onProgress }) => {
+      const inputs = await getInputs();
+      if (inputs.length > 0 && !signal.aborted) {
+        setResults({ inputs });
+        onProgress(0);
+        const preview = await parseInputs(inputs, { dateOrder, signal, onProgress });
+        if (!signal.aborted) {
+          setResults({ preview });
         }
-      } catch (error) {
-        showState({ step: 'pick', error, inputs });
       }
     });
   }
 
   function startUpload(childId) {
-    const { preview } = state;
-    return runStep(async ({ showState, ...options }) => {
-      showState({ step: 'uploading', preview, childId, progress: 0 });
-      try {
-        const addedCount = await uploadImport(preview, { ...options, childId });
-        showState({ step: 'summary', preview, childId, addedCount });
-      } catch (error) {
-        showState({ step: 'preview', preview, childId, error });
+    const { preview } = results;
+    return runTask(async ({ signal, onProgress }) => {
+      setResults({ preview, childId });
+      onProgress(0);
+      const addedCount = await uploadImport(preview, { childId, signal, onProgress });
+      if (!signal.aborted) {
+        setResults({ preview, childId, addedCount });
       }
     });
   }
 
-  function stopAt(nextState) {
-    abortTask();
-    setState(nextState);
+  function reset() {
+    cancelTask();
+    setResults({});
   }
 
   return {
-    state,
+    state: { ...results, step: getStep(results, progress !== null), progress, error },
     readInputs,
     startUpload,
-    chooseDateOrder: (dateOrder) => readInputs(() => state.inputs, dateOrder),
-    pauseUpload: () => stopAt({ ...state, step: 'preview', isPaused: true }),
-    reset: () => stopAt(INITIAL_STATE),
+    chooseDateOrder: (dateOrder) => readInputs(() => results.inputs, dateOrder),
+    pauseUpload: cancelTask,
+    reset,
   };
 }

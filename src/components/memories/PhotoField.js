@@ -71,7 +71,7 @@ export default function PhotoField({ control, name, activeSource, onActiveSource
           />
         </View>
       )}
-      <View style={styles.sources}>
+      <View style={[styles.sources, (error || photo) && styles.spaced]}>
         {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
           <Button
             key={source}
@@ -90,7 +90,7 @@ export default function PhotoField({ control, name, activeSource, onActiveSource
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', height: 168, marginBottom: SPACING.xs, borderRadius: RADII.control },
+  preview: { width: '100%', height: 168, borderRadius: RADII.control },
   removeButton: {
     position: 'absolute',
     top: SPACING.sm,
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  spaced: { marginTop: SPACING.xs },
   source: { flexGrow: 1 },
 });

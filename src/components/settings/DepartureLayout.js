@@ -27,7 +27,7 @@ export default function DepartureLayout({ title, consequences, partnerName, dial
   const unsentWarning = unsentCount > 0 && t('account.unsentLost', { count: unsentCount });
 
   async function handlePress() {
-    const message = [dialog.message, unsentWarning].filter(Boolean).join('\n\n');
+    const message = [unsentWarning, dialog.message].filter(Boolean).join('\n\n');
     if (!(await requestConfirmation({ ...dialog, message }))) {
       return;
     }

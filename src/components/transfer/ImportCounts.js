@@ -43,5 +43,11 @@ export default function ImportCounts({ records }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  item: { minWidth: '33.3%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  item: {
+    minWidth: '33.3%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    paddingRight: SPACING.xs,
+  },
 });

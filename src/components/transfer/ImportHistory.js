@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { canUndoImport } from '../../../functions/src/domain/importRecords';
+import { SIZES, SPACING } from '../../constants/theme';
 import { useFamily, useParentLookup, useUid } from '../../hooks/useFamily';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
@@ -12,7 +14,7 @@ import { undoImport } from '../../services/transfer/importService';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Button from '../common/Button';
-import ListRow from '../common/ListRow';
+import Card from '../common/Card';
 import SectionHeader from '../common/SectionHeader';
 
 function ImportRow({ entry }) {
@@ -55,22 +57,23 @@ function ImportRow({ entry }) {
   );
 
   return (
-    <ListRow
-      testID="import-row"
-      leading={<Avatar uid={entry.createdBy} size={32} />}
-      title={title}
-      detail={dateRange}
-      accessory={undoButton}
-    >
+    <Card testID="import-row" style={styles.card}>
+      <View style={styles.heading}>
+        <Avatar uid={entry.createdBy} />
+        <AppText weight="semibold" style={styles.title}>
+          {title}
+        </AppText>
+        {undoButton}
+      </View>
       <AppText size="small" color="textMuted">
-        {t('import.recordCount', { count: entry.addedCount })}
+        {`${dateRange}\n${t('import.recordCount', { count: entry.addedCount })}`}
       </AppText>
       {entry.status !== 'complete' && !isUndoing && (
         <AppText size="small" weight="medium" color="warning">
           {t(statusKey, { name: importer.name })}
         </AppText>
       )}
-    </ListRow>
+    </Card>
   );
 }
 
@@ -90,3 +93,14 @@ export default function ImportHistory() {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  heading: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  title: { flex: 1 },
+});

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { formatDate, joinList } from '../../i18n/formatters';
 import { updateChild } from '../../services/childService';
@@ -68,6 +70,7 @@ function BirthDateBanner({ preview, child }) {
           color="warning"
           label={t('import.useBirthDate')}
           onPress={handleUpdate}
+          style={styles.action}
         />
       )}
     </Banner>
@@ -94,3 +97,7 @@ export default function ImportNotices({ preview, child }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-end', marginVertical: -SPACING.sm },
+});

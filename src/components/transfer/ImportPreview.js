@@ -21,7 +21,7 @@ import OfflineBanner from './OfflineBanner';
 /** `state` is the preview step of `useImportFlow`, with at least one record. */
 export default function ImportPreview({ state, onImport, onCancel }) {
   const { t } = useTranslation();
-  const { preview, error, isPaused } = state;
+  const { preview, error } = state;
   const [{ timeZone }] = useCalendars();
   const children = useChildren().filter(({ archived }) => !archived);
   const selectedChild = useSelectedChild();
@@ -30,7 +30,7 @@ export default function ImportPreview({ state, onImport, onCancel }) {
   );
   const child = children.find(({ id }) => id === childId);
   const recordCount = countRecords(preview.records);
-  const isInterrupted = Boolean(error || isPaused);
+  const isInterrupted = Boolean(state.childId);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { RADII } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -31,7 +31,7 @@ export default function ProgressCard({ title, message, progress, action }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'baseline' },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   title: { flex: 1 },
   track: { height: 8, borderRadius: RADII.pill },
 });

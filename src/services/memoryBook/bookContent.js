@@ -13,9 +13,9 @@ import { selectThankYouNotes, summarizeMonth } from '../../utils/memoryBookSumma
 import { getFirstDate, getLastDate, listMonths, toMonth } from '../../utils/memoryMonths';
 import { logError } from '../errorService';
 import { shrinkPhoto } from '../photos/photoCompression';
-import { getPhotoPath, loadPhotoUri } from '../photos/photoFiles';
-import { getServices } from '../serviceRegistry';
+import { loadPhotoUri, readPhotoBase64 } from '../photos/photoFiles';
 import { getSyncEngine } from '../session/familySession';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 /** Reads one month's records and keeps only their summary, so memory use is that of one month. */
 async function readChapter(month, { child, memories, shouldPrintAllNotes, now }) {
@@ -59,7 +59,7 @@ async function readPhoto(photoId, maxLength) {
     if (!uri) {
       return null;
     }
-    const base64 = await getServices().files.readBase64(getPhotoPath('cache', photoId));
+    const base64 = await readPhotoBase64(photoId);
     const size = readJpegSize(base64);
     return { ...size, base64: await shrinkPhoto({ uri, base64, ...size }, maxLength) };
   } catch (error) {
@@ -83,8 +83,7 @@ export async function readBookContent(options, { signal, onProgress }) {
   async function runStage(stage, items, readItem) {
     const results = [];
     for (const [index, item] of items.entries()) {
-      // Cached reads can resolve without a new task, which would block rendering and Cancel.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       if (signal.aborted) {
         break;
       }

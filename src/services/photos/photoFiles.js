@@ -32,12 +32,20 @@ export async function cachePhoto(photoId, base64) {
   }
 }
 
-async function downloadPhoto(engine, photoId) {
-  if (useFamilyDataStore.getState().connection === 'offline') {
-    return null;
+/** Resolves to the base64 of a photo that is not cached, from the upload queue or the server. */
+async function readUncachedPhoto(photoId) {
+  const queuedBase64 = await getServices().files.readBase64(getPhotoPath('queue', photoId));
+  if (queuedBase64 || useFamilyDataStore.getState().connection === 'offline') {
+    return queuedBase64;
   }
-  const photo = await engine.fetchDocument('photos', photoId).catch(logError);
+  const photo = await getSyncEngine()?.fetchDocument('photos', photoId).catch(logError);
   return photo?.jpegBase64 ?? null;
+}
+
+/** Resolves to a photo's base64 without caching it, or to null when it cannot be read now. */
+export async function readPhotoBase64(photoId) {
+  const cachedBase64 = await getServices().files.readBase64(getPhotoPath('cache', photoId));
+  return cachedBase64 ?? readUncachedPhoto(photoId);
 }
 
 /**
@@ -47,12 +55,12 @@ async function downloadPhoto(engine, photoId) {
 export async function loadPhotoUri(photoId) {
   const { files } = getServices();
   const engine = getSyncEngine();
-  const [cachePath, queuePath] = ['cache', 'queue'].map((area) => getPhotoPath(area, photoId));
+  const cachePath = getPhotoPath('cache', photoId);
   const cachedUri = await files.getUri(cachePath);
   if (cachedUri || !engine) {
     return cachedUri;
   }
-  const base64 = (await files.readBase64(queuePath)) ?? (await downloadPhoto(engine, photoId));
+  const base64 = await readUncachedPhoto(photoId);
   // After a sign-out during the download, a write would restore the cleared directory.
   if (base64 && getSyncEngine() === engine) {
     await cachePhoto(photoId, base64);

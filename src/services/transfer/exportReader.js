@@ -1,14 +1,12 @@
-import { PHOTOS_PER_EXPORT_FILE } from '../../constants/transfer';
 import { selectIsRangeComplete, selectRecords } from '../../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
-import { getPhotoId, sortMemories } from '../../utils/memories';
-import { getTimeField } from '../../utils/partitions';
-import { logError } from '../errorService';
-import { getPhotoPath } from '../photos/photoFiles';
-import { getServices } from '../serviceRegistry';
+import { listPhotoParts, listRecordParts } from '../../utils/export/archiveParts';
+import { getPhotoId } from '../../utils/memories';
+import { doRangesOverlap, getTimeField } from '../../utils/partitions';
+import { readPhotoBase64 } from '../photos/photoFiles';
 import { getSyncEngine } from '../session/familySession';
 import { TIME_SERIES_COLLECTIONS } from '../sync/syncedCollections';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 // An export is a list of steps `{ collection, read }`. `read` resolves to `{ records, isComplete }`.
 
@@ -22,15 +20,12 @@ export function selectHasAllRecords(state) {
   );
 }
 
-/** Returns the memories that have a photo, oldest first, so that a part keeps its photos. */
-function selectPhotoMemories(state) {
-  return sortMemories(selectRecords(state, 'memories').filter(getPhotoId));
-}
-
-export const selectPhotoCount = (state) => selectPhotoMemories(state).length;
-
-export function getPartCount(photoCount) {
-  return Math.max(1, Math.ceil(photoCount / PHOTOS_PER_EXPORT_FILE));
+/** Returns the parts of the JSON export, which archiveParts describes. */
+export function listArchiveParts(memories) {
+  const monthRanges = TIME_SERIES_COLLECTIONS.flatMap(
+    (collection) => getSyncEngine()?.listMonthRanges(collection) ?? [],
+  );
+  return [...listRecordParts(monthRanges), ...listPhotoParts(memories)];
 }
 
 async function readMonth(collection, range) {
@@ -39,27 +34,16 @@ async function readMonth(collection, range) {
   return { records: records.sort((a, b) => a[timeField] - b[timeField]), isComplete };
 }
 
-/** Returns a step for each month of a time series, or one step for any other collection. */
-export function listCollectionSteps(collection) {
+/** Returns a step for each month of a time series in `range`, or one step for any other collection. */
+export function listCollectionSteps(collection, range = ALL_TIME) {
   if (!getTimeField(collection)) {
     const records = selectRecords(useFamilyDataStore.getState(), collection);
     return [{ collection, read: () => ({ records, isComplete: true }) }];
   }
   return getSyncEngine()
     .listMonthRanges(collection)
-    .map((range) => ({ collection, read: () => readMonth(collection, range) }));
-}
-
-async function readPhotoBase64(id) {
-  const { files } = getServices();
-  const localBase64 =
-    (await files.readBase64(getPhotoPath('cache', id))) ??
-    (await files.readBase64(getPhotoPath('queue', id)));
-  if (localBase64 || useFamilyDataStore.getState().connection === 'offline') {
-    return localBase64;
-  }
-  const photo = await getSyncEngine().fetchDocument('photos', id).catch(logError);
-  return photo?.jpegBase64 ?? null;
+    .filter((monthRange) => doRangesOverlap(monthRange, range))
+    .map((monthRange) => ({ collection, read: () => readMonth(collection, monthRange) }));
 }
 
 async function readPhoto(memory) {
@@ -69,11 +53,8 @@ async function readPhoto(memory) {
   return { records, isComplete: records.length > 0 };
 }
 
-/** Returns a step for each photo of a part. Parts count from 1. */
-export function listPhotoSteps(part) {
-  return selectPhotoMemories(useFamilyDataStore.getState())
-    .slice((part - 1) * PHOTOS_PER_EXPORT_FILE, part * PHOTOS_PER_EXPORT_FILE)
-    .map((memory) => ({ collection: 'photos', read: () => readPhoto(memory) }));
+export function listPhotoSteps(memories) {
+  return memories.map((memory) => ({ collection: 'photos', read: () => readPhoto(memory) }));
 }
 
 /**

@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import { FAMILY_COLLECTIONS } from '../../../functions/src/domain/collections';
 import { createCsvTable } from '../../i18n/exportTables';
 import { selectFamily, selectMembers, selectRecords } from '../../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../../stores/familyDataStore';
@@ -7,16 +6,10 @@ import { toDateString } from '../../utils/dates';
 import { formatCsvRows, joinCsv } from '../../utils/export/csv';
 import { formatJsonRecords, joinArchive, toPublicProfiles } from '../../utils/export/jsonArchive';
 import { createFileName } from '../../utils/fileNames';
+import { requestConfirmation } from '../dialogService';
 import { getServices } from '../serviceRegistry';
-import { LISTENED_COLLECTIONS } from '../sync/syncedCollections';
-import {
-  getPartCount,
-  listCollectionSteps,
-  listPhotoSteps,
-  runSteps,
-  selectHasAllRecords,
-  selectPhotoCount,
-} from './exportReader';
+import { LISTENED_COLLECTIONS, TIME_SERIES_COLLECTIONS } from '../sync/syncedCollections';
+import { listCollectionSteps, listPhotoSteps, runSteps, selectHasAllRecords } from './exportReader';
 
 // A builder takes `{ signal, onProgress }`, and resolves to `{ text, fileName, mimeType, isComplete }`.
 
@@ -26,31 +19,40 @@ function createExportName(contentNames, isComplete, extension) {
   return createFileName(parts, extension);
 }
 
-/** Part 1 holds every record and the first photos. Each later part holds only photos. */
+/** Returns `{ collections, steps, profiles }`. What is not a time series is in the first part. */
+function planArchive({ content, number, range, memories }, state) {
+  if (content === 'photos') {
+    return { collections: ['photos'], steps: listPhotoSteps(memories) };
+  }
+  const collections = number === 1 ? LISTENED_COLLECTIONS : TIME_SERIES_COLLECTIONS;
+  return {
+    collections,
+    steps: collections.flatMap((collection) => listCollectionSteps(collection, range)),
+    profiles: toPublicProfiles(selectFamily(state), selectMembers(state)),
+  };
+}
+
+/** `part` is an item of `listArchiveParts`. */
 export async function buildJsonFile(part, options) {
+  const { content, number, count } = part;
   const state = useFamilyDataStore.getState();
-  const hasRecords = part === 1;
-  const recordSteps = hasRecords ? LISTENED_COLLECTIONS.flatMap(listCollectionSteps) : [];
-  const steps = [...recordSteps, ...listPhotoSteps(part)];
+  const { collections, steps, profiles } = planArchive(part, state);
   const result = await runSteps(steps, formatJsonRecords, options);
-  const isComplete = result.isComplete && (!hasRecords || selectHasAllRecords(state));
+  const isComplete = result.isComplete && (content === 'photos' || selectHasAllRecords(state));
 
   const properties = {
     exportedAt: Date.now(),
     isComplete,
-    part,
-    partCount: getPartCount(selectPhotoCount(state)),
-    ...(hasRecords && toPublicProfiles(selectFamily(state), selectMembers(state))),
+    content,
+    part: number,
+    partCount: count,
   };
-  const collections = hasRecords ? Object.keys(FAMILY_COLLECTIONS) : ['photos'];
   const sectionsByCollection = Object.fromEntries(collections.map((name) => [name, []]));
   result.sections.forEach(({ collection, text }) => sectionsByCollection[collection].push(text));
+  const contentNames = [i18next.t(`export.fileNames.${content}`), ...(count > 1 ? [number] : [])];
 
-  const contentNames = hasRecords
-    ? [i18next.t('export.fileNames.all')]
-    : [i18next.t('export.fileNames.photos'), part];
   return {
-    text: joinArchive(properties, sectionsByCollection),
+    text: joinArchive({ ...properties, ...profiles }, sectionsByCollection),
     fileName: createExportName(contentNames, isComplete, 'json'),
     mimeType: 'application/json',
     isComplete,
@@ -80,6 +82,23 @@ export async function buildCsvFile(collection, options) {
   };
 }
 
-export function shareExportFile({ text, fileName, mimeType }) {
-  return getServices().sharing.shareText({ text, fileName, mimeType });
+function confirmPartialFile() {
+  return requestConfirmation({
+    title: i18next.t('export.partialTitle'),
+    message: i18next.t('export.partialMessage'),
+    confirmLabel: i18next.t('export.partialConfirm'),
+    cancelLabel: i18next.t('export.partialCancel'),
+    isDestructive: false,
+  });
+}
+
+/** Runs a builder and opens the share sheet. Resolves to false when the user cancels before that. */
+export async function exportFile(buildFile, { signal, onProgress }) {
+  onProgress(0);
+  const { isComplete, ...file } = await buildFile({ signal, onProgress });
+  const shouldShare = !signal.aborted && (isComplete || (await confirmPartialFile()));
+  if (shouldShare) {
+    await getServices().sharing.shareText(file);
+  }
+  return shouldShare;
 }

@@ -3,7 +3,7 @@ import { ImportError } from '../../utils/import/ImportError';
 import { assertImportSize, openExportFile } from '../../utils/import/openExportFile';
 import { createRowCollector } from '../../utils/import/rowCollector';
 import { getServices } from '../serviceRegistry';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 // An input is `{ name, text }`. Pasted text has no name.
 

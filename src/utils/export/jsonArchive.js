@@ -17,19 +17,23 @@ export function toPublicProfiles({ code: _code, ...family }, members) {
   };
 }
 
+const insertCommas = (items) =>
+  items.flatMap((item, index) => (index === 0 ? [item] : [',\n', item]));
+
 /**
  * Returns the JSON text of an export. `sectionsByCollection` holds results of `formatJsonRecords`,
- * so that only one month of a long history is ever in memory as objects.
+ * so that only one month is ever in memory as objects. A single join copies each section once.
  */
 export function joinArchive(properties, sectionsByCollection) {
-  const formatEntry = (name, json) => `${JSON.stringify(name)}: ${json}`;
   const header = { format: 'futaba', formatVersion: EXPORT_FORMAT_VERSION, ...properties };
-  const collections = Object.entries(sectionsByCollection).map(([collection, sections]) =>
-    formatEntry(collection, `[\n${sections.filter(Boolean).join(',\n')}\n]`),
+  const headerLines = Object.entries(header).map(
+    ([name, value]) => `"${name}": ${JSON.stringify(value)},\n`,
   );
-  const entries = [
-    ...Object.entries(header).map(([name, value]) => formatEntry(name, JSON.stringify(value))),
-    formatEntry('collections', `{\n${collections.join(',\n')}\n}`),
-  ];
-  return `{\n${entries.join(',\n')}\n}\n`;
+  const collections = Object.entries(sectionsByCollection).map(([name, sections]) => [
+    `"${name}": [\n`,
+    ...insertCommas(sections.filter(Boolean)),
+    '\n]',
+  ]);
+  const body = insertCommas(collections).flat();
+  return ['{\n', ...headerLines, '"collections": {\n', ...body, '\n}\n}\n'].join('');
 }

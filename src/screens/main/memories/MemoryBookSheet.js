@@ -4,9 +4,9 @@ import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
 import SwitchRow from '../../../components/common/SwitchRow';
-import BookProgress from '../../../components/memories/BookProgress';
 import BookRangeField from '../../../components/memories/BookRangeField';
 import CoverPhotoField from '../../../components/memories/CoverPhotoField';
+import ProgressCard from '../../../components/transfer/ProgressCard';
 import {
   MAX_BOOK_PHOTO_COUNT,
   RECOMMENDED_BOOK_PHOTO_COUNT,
@@ -14,9 +14,11 @@ import {
 } from '../../../constants/memories';
 import { useToday } from '../../../hooks/useClock';
 import { useMemories } from '../../../hooks/useMemories';
-import { useMemoryBookExport } from '../../../hooks/useMemoryBookExport';
 import { useRecord } from '../../../hooks/useRecords';
+import { useTask } from '../../../hooks/useTask';
 import { joinDetails } from '../../../i18n/formatters';
+import { getErrorMessage } from '../../../services/errorService';
+import { exportBook } from '../../../services/memoryBook/bookExport';
 import { getPhotoId, sortMemories } from '../../../utils/memories';
 import { getBookBounds, getRecentRange, isMonthInRange } from '../../../utils/memoryBookRange';
 import { listMonths, toMonth } from '../../../utils/memoryMonths';
@@ -42,20 +44,22 @@ export default function MemoryBookSheet({ route }) {
   const [range, setRange] = useState(getRecentRange(bounds));
   const [chosenPhotoId, setChosenPhotoId] = useState(null);
   const [shouldPrintAllNotes, setShouldPrintAllNotes] = useState(false);
-  const { progress, errorMessage, exportBook, cancelExport } = useMemoryBookExport();
+  const { progress, error, runTask, cancelTask } = useTask();
 
   if (progress) {
-    const cancelButton = (
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        disabled={progress.stage === 'printing'}
-        onPress={cancelExport}
-      />
-    );
+    const { stage, stepNumber, stepCount, fraction } = progress;
     return (
-      <BookSheet child={child} footer={cancelButton}>
-        <BookProgress progress={progress} />
+      <BookSheet child={child}>
+        <ProgressCard
+          title={t('memoryBook.building')}
+          message={t(`memoryBook.stages.${stage}`, { stepNumber, stepCount })}
+          progress={fraction}
+          action={{
+            label: t('common.cancel'),
+            disabled: stage === 'printing',
+            onPress: cancelTask,
+          }}
+        />
       </BookSheet>
     );
   }
@@ -69,14 +73,18 @@ export default function MemoryBookSheet({ route }) {
     ? t('memoryBook.tooManyPhotos', { maxCount: MAX_BOOK_PHOTO_COUNT })
     : t('memoryBook.manyPhotos', { maxCount: RECOMMENDED_BOOK_PHOTO_COUNT });
 
+  const bookOptions = { child, range, memories, coverPhotoId, shouldPrintAllNotes };
+
   const footer = (
     <>
-      {errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      {error && (
+        <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
+      )}
       <Button
         icon="export-variant"
         label={t('memoryBook.create')}
         disabled={hasTooManyPhotos}
-        onPress={() => exportBook({ child, range, memories, coverPhotoId, shouldPrintAllNotes })}
+        onPress={() => runTask((task) => exportBook(bookOptions, task))}
       />
     </>
   );

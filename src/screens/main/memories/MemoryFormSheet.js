@@ -59,8 +59,8 @@ export default function MemoryFormSheet({ route }) {
         control={control}
         name="kind"
         label={t('memories.kind')}
-        options={Object.entries(MEMORY_KINDS).map(([value, appearance]) => ({
-          ...appearance,
+        options={Object.entries(MEMORY_KINDS).map(([value, { tone }]) => ({
+          tone,
           value,
           label: t(`memories.kinds.${value}`),
         }))}

@@ -46,7 +46,9 @@ export default function MemorySheet({ navigation, route }) {
       subtitle={formatDate(date, 'long')}
       footer={isOwn && editButton}
     >
-      {photoId && <MemoryPhoto photoId={photoId} resizeMode="contain" style={styles.photo} />}
+      {photoId && (
+        <MemoryPhoto photoId={photoId} resizeMode="contain" hasOwnHeight style={styles.photo} />
+      )}
       <AppText size="title" selectable>
         {memory.text}
       </AppText>
@@ -66,5 +68,5 @@ export default function MemorySheet({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 1, borderRadius: RADII.card },
+  photo: { width: '100%', borderRadius: RADII.card },
 });

@@ -65,7 +65,7 @@ function mapElimination(type, row) {
   const isWet = /\b(pee|both)\b/.test(contents);
   const isDirty = /\b(poo|poop|both)\b/.test(contents);
   const diaper = (isWet && isDirty && 'both') || (isWet && 'wet') || (isDirty && 'dirty') || null;
-  const sizes = row.endCondition.replace(/^(both, ?|(both|pee|poo)$)/i, '');
+  const sizes = row.endCondition.replace(/^(both,\s?|(both|pee|poo)$)/i, '');
   // The Duration column holds the colour.
   const details = [sizes, row.duration, row.startCondition, row.startLocation];
   return createCare(type, row, details, { diaper });

@@ -82,7 +82,7 @@ export function* readTable(lines, startIndex) {
   const header = rows.next().value.values;
   const columnIndexes = findColumnIndexes(header);
   const knownIndexes = new Set(columnIndexes.map(([, index]) => index));
-  const isFilled = (value = '') => value.trim() !== '';
+  const isFilled = (value) => value.trim() !== '';
 
   for (const { line, text, values } of rows) {
     const cells = Object.fromEntries(
@@ -91,9 +91,9 @@ export function* readTable(lines, startIndex) {
     const isRepeatedHeader = toKeyword(cells.type) === 'type';
     if (!isRepeatedHeader && values.some(isFilled)) {
       const hasExtraCells = values.slice(header.length).some(isFilled);
-      const ignoredTitles = header
-        .map((title, index) => title.trim() || `#${index + 1}`)
-        .filter((_title, index) => !knownIndexes.has(index) && isFilled(values[index]));
+      const ignoredTitles = [...values.slice(0, header.length).keys()]
+        .filter((index) => !knownIndexes.has(index) && isFilled(values[index]))
+        .map((index) => header[index].trim() || `#${index + 1}`);
       yield { line, text, cells, hasExtraCells, ignoredTitles };
     }
   }

@@ -142,6 +142,7 @@ describe('content', () => {
   });
 
   test('a range without records gets a message instead of a book', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     const { sharePdf } = await openBook();
     await press('Create PDF');
     expect(screen.getByText(/Nothing was recorded in these months/)).toBeOnTheScreen();

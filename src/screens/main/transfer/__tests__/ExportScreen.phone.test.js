@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
-import { FAMILY_COLLECTIONS } from '../../../../../functions/src/domain/collections';
 import { buildCareEvent } from '../../../../../test/support/factories';
 import {
   advanceTime,
@@ -11,6 +10,7 @@ import {
   renderApp,
 } from '../../../../../test/support/renderApp';
 import { DAY_MS, HOUR_MS } from '../../../../constants/time';
+import { LISTENED_COLLECTIONS } from '../../../../services/sync/syncedCollections';
 
 const NOTE = '<b>37.5</b> & =1+1';
 
@@ -66,7 +66,7 @@ describe('the JSON file', () => {
     const { collections, ...properties } = getArchive();
     expect(getSharedFile().fileName).toBe('Futaba-records-2025-06-10.json');
     expect(properties).toMatchObject({ format: 'futaba', formatVersion: 1, isComplete: true });
-    expect(Object.keys(collections)).toEqual(Object.keys(FAMILY_COLLECTIONS));
+    expect(Object.keys(collections)).toEqual(LISTENED_COLLECTIONS);
     expect(listIds(collections.careEvents)).toEqual(['old', 'recent']);
   });
 
@@ -94,20 +94,48 @@ describe('the JSON file', () => {
     });
   });
 
-  test('holds 40 photos, and a second file the rest', async () => {
-    const { getArchive } = await openExport({ records: buildPhotoRecords(42) });
-    await press(/^All records/);
-    expect(getArchive().collections.photos).toHaveLength(40);
+  test('holds 12 months, and a second file the rest', async () => {
+    const ids = Array.from({ length: 14 }, (_, index) => `event-${10 + index}`);
+    const records = ({ mioId: loggerId }) => ({
+      careEvents: ids.map((id, index) =>
+        buildCareEvent({ id, loggerId, type: 'bath', startAt: Date.UTC(2024, 4 + index, 5) }),
+      ),
+    });
+    const { getArchive, getSharedFile } = await openExport({ records });
+    expect(screen.getByText('May 2024 – April 2025')).toBeOnTheScreen();
+    await press(/^All records, 1 of 2/);
+    const firstArchive = getArchive();
+    await press(/^All records, 2 of 2/);
 
-    await press('Photos 41–42');
-    expect(getArchive()).toMatchObject({ part: 2, partCount: 2 });
-    expect(listIds(getArchive().collections.photos)).toEqual(['photo-140', 'photo-141']);
+    expect(getSharedFile().fileName).toBe('Futaba-records-2-2025-06-10.json');
+    expect(
+      [firstArchive, getArchive()].map(({ collections }) => listIds(collections.careEvents)),
+    ).toEqual([ids.slice(0, 12), ids.slice(12)]);
+    expect(firstArchive.collections.children).toHaveLength(1);
+    expect(getArchive().collections.children).toBeUndefined();
+  });
+
+  test('of photos holds 30, and a second file the rest', async () => {
+    const { getArchive } = await openExport({ records: buildPhotoRecords(32) });
+    expect(screen.getByText(/A full copy is 3 files/)).toBeOnTheScreen();
+    await press(/^Photos, 1 of 2/);
+    expect(getArchive().collections.photos).toHaveLength(30);
+
+    await press(/^Photos, 2 of 2/);
+    expect(getArchive()).toMatchObject({ content: 'photos', part: 2, partCount: 2 });
+    expect(listIds(getArchive().collections.photos)).toEqual(['photo-130', 'photo-131']);
+  });
+
+  test('is marked in the list once it has been created', async () => {
+    await openExport({ records: buildPhotoRecords(1) });
+    await press(/^Photos/);
+    expect(screen.getByText(/^Created/)).toHaveTextContent('Created · 1 photo from Memories');
   });
 
   test('is marked as partial when a photo is out of reach', async () => {
     const { setWorld, getArchive } = await openExport({ records: buildPhotoRecords(1) });
     await setWorld({ isConnected: false });
-    await press(/^All records/);
+    await press(/^Photos/);
     await press('Export anyway');
     expect(getArchive()).toMatchObject({ isComplete: false, collections: { photos: [] } });
   });

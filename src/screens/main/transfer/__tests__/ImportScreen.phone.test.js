@@ -53,6 +53,10 @@ async function openImport(options) {
   };
 }
 
+// Refused inputs and failed uploads are logged.
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+afterEach(() => jest.restoreAllMocks());
+
 describe('the preview', () => {
   test('gives the range, counts, time zone and skipped rows before anything is sent', async () => {
     const { pickFiles, services } = await openImport();
