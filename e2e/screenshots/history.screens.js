@@ -3,8 +3,7 @@ import { addDaysToDate, toDateString } from '../../src/utils/dates';
 import { seedTestFamily } from '../../test/support/seedTestFamily';
 import { getButton, openRoute, pickDate, setOffline } from '../support/actions';
 import { defineScreenshots } from './capture';
-
-const createPress = (page, translate) => (key) => getButton(page, translate(key)).last().click();
+import { createButtonPresser } from './pressButton';
 
 async function scrollToEnd(page) {
   await page.mouse.move(160, 500);
@@ -14,7 +13,7 @@ async function scrollToEnd(page) {
 defineScreenshots('history', async ({ seedGeneratedFamily, openHome, capture, translate, now }) => {
   const family = await seedGeneratedFamily({ dayCount: 42 });
   const page = await openHome(family.parentIds[0]);
-  const press = createPress(page, translate);
+  const press = createButtonPresser(page, translate);
 
   await press('home.history');
   await press('history.previousDay');
@@ -53,7 +52,7 @@ defineScreenshots('history', async ({ seedGeneratedFamily, openHome, capture, tr
 defineScreenshots('history-empty', async ({ openHome, capture, translate, now }) => {
   const family = await seedTestFamily({ now });
   const page = await openHome(family.mioId);
-  const press = createPress(page, translate);
+  const press = createButtonPresser(page, translate);
 
   for (const routeName of ['History', 'Patterns', 'FoodsTried']) {
     await openRoute(page, routeName);
@@ -81,7 +80,7 @@ defineScreenshots('history-empty', async ({ openHome, capture, translate, now })
 defineScreenshots('nursing', async ({ seedGeneratedFamily, openHome, capture, translate, now }) => {
   const family = await seedGeneratedFamily({ dayCount: 3 });
   const page = await openHome(family.parentIds[0], { now: now + 20 * MINUTE_MS });
-  const press = createPress(page, translate);
+  const press = createButtonPresser(page, translate);
 
   await press('nursing.title');
   await capture(page, 'idle');
@@ -101,7 +100,7 @@ defineScreenshots('nursing', async ({ seedGeneratedFamily, openHome, capture, tr
 defineScreenshots('care-types', async ({ seedGeneratedFamily, openHome, capture, translate }) => {
   const family = await seedGeneratedFamily({ dayCount: 10 });
   const page = await openHome(family.parentIds[0]);
-  const press = createPress(page, translate);
+  const press = createButtonPresser(page, translate);
   const { medicineName } = family.documents.careEvents.find(({ type }) => type === 'medicine');
 
   await press('home.moreTitle');

@@ -2,14 +2,11 @@ import { createAccountId } from '../../test/support/factories';
 import { getButton, pickDate } from '../support/actions';
 import { signIn } from '../support/fixtures';
 import { defineScreenshots } from './capture';
+import { createButtonPresser } from './pressButton';
 
 defineScreenshots('onboarding', async ({ openPhone, capture, translate }) => {
   const page = await openPhone(null);
-  const press = (key) =>
-    page
-      .getByRole('button', { name: translate(key) })
-      .last()
-      .click();
+  const press = createButtonPresser(page, translate);
   await capture(page, 'sign-in');
 
   await page.context().setOffline(true);

@@ -5,19 +5,14 @@ import { seedTestFamily } from '../../test/support/seedTestFamily';
 import { buildNightSleeps, buildSleepPlan } from '../../test/support/sleepFactories';
 import { getButton, openRoute, pickDate, setOffline } from '../support/actions';
 import { defineScreenshots } from './capture';
-
-const createPress = (page, translate) => (key) =>
-  page
-    .getByRole('button', { name: translate(key) })
-    .last()
-    .click();
+import { createButtonPresser } from './pressButton';
 
 const scrollTo = (locator) => locator.evaluate((node) => node.scrollIntoView({ block: 'center' }));
 
 defineScreenshots('sleep', async ({ seedGeneratedFamily, openHome, capture, translate, now }) => {
   const family = await seedGeneratedFamily({ dayCount: 42 });
   const page = await openHome(family.parentIds[0]);
-  const press = createPress(page, translate);
+  const press = createButtonPresser(page, translate);
   const [activePlan, endedPlan] = family.documents.sleepPlans;
   await capture(page, 'card-awake');
   await page.clock.setSystemTime(now + 2 * HOUR_MS);
@@ -72,7 +67,7 @@ defineScreenshots('sleep-first-use', async ({ openHome, capture, translate, now 
     }),
   });
   const page = await openHome(family.mioId);
-  const press = createPress(page, translate);
+  const press = createButtonPresser(page, translate);
   await capture(page, 'overlong');
   await press('sleepEnd.setEnd');
   await press('common.save');

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
-import { addDaysToDate, getAge, toDateString, toInstant } from '../utils/dates';
+import { addDaysToDate, getAge, isSameYear, toDateString, toInstant } from '../utils/dates';
 import i18next from '.';
 
 // These use the current language. A component that calls them needs `useTranslation()`, so that it
@@ -34,10 +34,34 @@ export function formatTime(instant) {
   return format(instant, 'H:mm');
 }
 
-/** `style` is a key of `format.date`: short, medium, long, weekday, weekdayName, month or monthName. */
+/** `style` is a key of `format.date` in the locale files. */
 export function formatDate(date, style = 'medium') {
   const locale = DATE_LOCALES[i18next.resolvedLanguage];
   return format(toInstant(date), translate(`format.date.${style}`), { locale });
+}
+
+/** Adds the year of `date` to `text`, a date or span without one. */
+export function addYear(text, date) {
+  return translate('format.withYear', { text, year: date.slice(0, 4) });
+}
+
+export function formatSpan(start, end) {
+  return translate('format.span', { start, end });
+}
+
+/** Formats two dates, with a shared year once. A span that ends in the year of `today` has none. */
+export function formatDateSpan(firstDate, lastDate, today) {
+  const formatDates = (style) =>
+    firstDate === lastDate
+      ? formatDate(firstDate, style)
+      : formatSpan(formatDate(firstDate, style), formatDate(lastDate, style));
+
+  if (today && isSameYear(lastDate, today)) {
+    return formatDates('short');
+  }
+  return isSameYear(firstDate, lastDate)
+    ? addYear(formatDates('short'), lastDate)
+    : formatDates('medium');
 }
 
 /** Returns "Today", "Yesterday", or the date, with its year when that is not the current one. */
@@ -48,7 +72,7 @@ export function formatRelativeDate(date, today) {
   if (date === addDaysToDate(today, -1)) {
     return translate('common.yesterday');
   }
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  return formatDate(date, isSameYear(date, today) ? 'short' : 'medium');
 }
 
 export function formatDateTime(instant, today) {

@@ -9,6 +9,17 @@ export function formatRecentTime(instant, today) {
   return toDateString(instant) === today ? formatTime(instant) : formatDateTime(instant, today);
 }
 
+function listFeedDetails(feed) {
+  return [getCareEventTitle(feed), describeCareEvent(feed)];
+}
+
+function listSleepDetails(sleep) {
+  return [
+    describeCareEvent(sleep),
+    sleep.endAt !== null && i18next.t('handover.wokeAt', { time: formatTime(sleep.endAt) }),
+  ];
+}
+
 /** Returns the lines of a handover as `{ key, type, label, text }`. `type` is a care type. */
 export function listHandoverLines(events, today) {
   const { feeds, meals, sleeps, diapers, doses, others, notes } = groupHandoverEvents(events);
@@ -19,24 +30,21 @@ export function listHandoverLines(events, today) {
     label,
     text: joinDetails([formatRecentTime(event.startAt, today), ...details]),
   });
-  const createLatestLines = (group, name, getTitle = () => null) =>
+  const createLatestLines = (group, name, listDetails = (event) => [describeCareEvent(event)]) =>
     group
       .slice(0, 1)
       .map((event) =>
         createLine(event, i18next.t(`handover.latest.${name}`), [
-          getTitle(event),
-          describeCareEvent(event),
+          ...listDetails(event),
           group.length > 1 && i18next.t('handover.total', { eventCount: group.length }),
         ]),
       );
-  const describeSleep = (sleep) =>
-    sleep.endAt !== null && i18next.t('handover.wokeAt', { time: formatTime(sleep.endAt) });
   const otherTypes = [...new Set(others.map(({ type }) => type))];
 
   return [
-    ...createLatestLines(feeds, 'feed', getCareEventTitle),
+    ...createLatestLines(feeds, 'feed', listFeedDetails),
     ...createLatestLines(meals, 'meal'),
-    ...createLatestLines(sleeps, 'sleep', describeSleep),
+    ...createLatestLines(sleeps, 'sleep', listSleepDetails),
     ...createLatestLines(diapers, 'diaper'),
     ...doses.map((dose) =>
       createLine(dose, i18next.t('care.types.medicine'), [describeCareEvent(dose)]),

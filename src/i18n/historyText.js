@@ -1,9 +1,9 @@
 import { CARE_METRICS } from '../constants/careMetrics';
-import { formatDate, formatDuration, formatNumber } from './formatters';
+import { isSameYear } from '../utils/dates';
+import { addYear, formatDate, formatDuration, formatNumber } from './formatters';
 import i18next from '.';
 
 const roundToTenth = (value) => Math.round(value * 10) / 10;
-const isSameYear = (firstDate, secondDate) => firstDate.slice(0, 4) === secondDate.slice(0, 4);
 
 const UNIT_FORMATS = {
   minutes: {
@@ -25,22 +25,11 @@ export function formatMetricValue(metric, value, style = 'full') {
   return UNIT_FORMATS[CARE_METRICS[metric].unit][style](value);
 }
 
-/** Formats a span of dates, with the year when it does not end in that of `today`. */
-export function formatDateSpan(firstDate, lastDate, today) {
-  const style = isSameYear(lastDate, today) ? 'short' : 'medium';
-  return i18next.t('patterns.span', {
-    first: formatDate(firstDate, style),
-    last: formatDate(lastDate, style),
-  });
-}
-
 /** Formats a date with its weekday, marking today, and with the year when that is an earlier one. */
 export function formatDayTitle(date, today) {
   const day = formatDate(date, 'weekday');
   if (date === today) {
     return i18next.t('history.todayTitle', { day });
   }
-  return isSameYear(date, today)
-    ? day
-    : i18next.t('history.dayWithYear', { day, year: date.slice(0, 4) });
+  return isSameYear(date, today) ? day : addYear(day, date);
 }

@@ -1,24 +1,16 @@
-import { formatDate, formatDuration, formatTime, joinDetails } from './formatters';
+import {
+  formatDate,
+  formatDateSpan,
+  formatDuration,
+  formatSpan,
+  formatTime,
+  joinDetails,
+} from './formatters';
 import i18next from '.';
-
-/** Formats two dates, and names a shared year once. */
-export function formatDateSpan(firstDate, lastDate) {
-  if (firstDate.slice(0, 4) !== lastDate.slice(0, 4)) {
-    return i18next.t('sleepTraining.span', {
-      start: formatDate(firstDate),
-      end: formatDate(lastDate),
-    });
-  }
-  return i18next.t('sleepTraining.dateSpan', {
-    start: formatDate(firstDate, 'short'),
-    end: formatDate(lastDate, 'short'),
-    year: firstDate.slice(0, 4),
-  });
-}
 
 export function formatSleepTimes({ startAt, endAt }) {
   const end = endAt === null ? '' : formatTime(endAt);
-  return i18next.t('sleepTraining.span', { start: formatTime(startAt), end }).trim();
+  return formatSpan(formatTime(startAt), end).trim();
 }
 
 export function describePlanDates({ startDate, endDate }) {

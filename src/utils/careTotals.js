@@ -2,7 +2,9 @@ import { mergeIntervals } from '../../functions/src/domain/intervals';
 import { MAX_EVENT_DURATION_MS } from '../../functions/src/domain/limits';
 import { CARE_TYPES } from '../constants/careTypes';
 import { MINUTE_MS } from '../constants/time';
+import { isRunningSleep } from './careEvents';
 import { isInRange } from './partitions';
+import { isOverlongSleep } from './sleepHistory';
 import { getSleepEnd } from './sleepIntervals';
 
 /** Returns the range of start times that includes every sleep reaching into `range`. */
@@ -18,10 +20,14 @@ export function isEventInRange(event, range, now) {
   );
 }
 
-/** Returns the time asleep within `range` as disjoint `{ startAt, endAt }` intervals. */
+/**
+ * Returns the time asleep within `range` as disjoint `{ startAt, endAt }` intervals. An overlong
+ * running sleep is excluded, because its real end is unknown.
+ */
 export function getSleepIntervals(events, range, now) {
   const clipped = events
     .filter((event) => event.type === 'sleep' && isEventInRange(event, range, now))
+    .filter((sleep) => !(isRunningSleep(sleep) && isOverlongSleep(sleep, now)))
     .map((sleep) => ({
       startAt: Math.max(sleep.startAt, range.from),
       endAt: Math.min(getSleepEnd(sleep, now), range.to),

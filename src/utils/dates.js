@@ -29,6 +29,10 @@ export function addMonthsToDate(date, monthCount) {
   return toDateString(addMonths(parseISO(date), monthCount));
 }
 
+export function isSameYear(firstDate, secondDate) {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 /** Returns `toDate` minus `fromDate` in days. */
 export function countDaysBetween(fromDate, toDate) {
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));

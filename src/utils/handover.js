@@ -4,6 +4,10 @@ import { getSleepEnd } from './sleepIntervals';
 const PERSISTENT_TYPES = ['medicine', 'note'];
 const FEED_TYPES = ['breast', 'bottle'];
 
+const PREVIEW_LINE_COUNT = 3;
+/** Home's tiles already show the last feed and diaper, but not these. */
+const PREVIEW_PRIORITY_TYPES = [...PERSISTENT_TYPES, 'sleep'];
+
 const getEventEnd = (event) =>
   event.type === 'sleep' ? getSleepEnd(event, Infinity) : event.startAt;
 
@@ -34,4 +38,13 @@ export function groupHandoverEvents(events) {
     others: events.filter(({ type }) => !summarizedTypes.includes(type)),
     notes: events.filter(({ note }) => note !== ''),
   };
+}
+
+/** Returns the lines of a collapsed handover, in the order of `lines`. Each has a care `type`. */
+export function selectPreviewLines(lines) {
+  const prioritizedLines = [
+    ...PREVIEW_PRIORITY_TYPES.flatMap((type) => lines.filter((line) => line.type === type)),
+    ...lines.filter(({ type }) => !PREVIEW_PRIORITY_TYPES.includes(type)),
+  ];
+  return lines.filter((line) => prioritizedLines.indexOf(line) < PREVIEW_LINE_COUNT);
 }

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -12,6 +13,14 @@ export default function DialogHost() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { request } = useDialogStore();
+
+  // The keyboard of the form below would cover the dialog's buttons.
+  useEffect(() => {
+    if (request) {
+      Keyboard.dismiss();
+    }
+  }, [request]);
+
   if (!request) {
     return null;
   }

@@ -67,6 +67,7 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
     <DateTimeField
       control={control}
       name="startAt"
+      dependentNames={['endAt']}
       label={t(event.type === 'sleep' ? 'care.fields.sleepStartAt' : 'care.fields.startAt')}
     />
   );
@@ -78,6 +79,7 @@ export default function CareEventForm({ event, onSubmit, ...sheetProps }) {
       tone={tone}
       title={t(`care.types.${event.type}`)}
       isSubmitDisabled={!isAcknowledged}
+      disabledReason={t('cautions.unacknowledged')}
       onSubmit={(values) => onSubmit(toEventValues(event, values))}
       {...sheetProps}
     >

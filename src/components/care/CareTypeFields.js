@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../functions/src/domain/limits';
 import { DIAPER_KINDS } from '../../constants/careTypes';
 import { getDiaperKindName } from '../../i18n/careText';
-import { findEndError } from '../../utils/timeValidation';
+import { isRunningSleep } from '../../utils/careEvents';
 import ChoiceField from '../forms/ChoiceField';
-import DateTimeField from '../forms/DateTimeField';
 import NumberField from '../forms/NumberField';
 import NursingFields from '../nursing/NursingFields';
 import MedicineFields from './MedicineFields';
 import SettlingFields from './SettlingFields';
+import WakeTimeField from './WakeTimeField';
 
 const AMOUNT_PRESETS_ML = { bottle: [80, 120, 160, 200], pumping: [30, 60, 90, 120] };
 
@@ -43,38 +43,27 @@ function DiaperField({ control, event }) {
   );
 }
 
-function SleepEndField({ control }) {
-  const { t } = useTranslation();
-
-  function validateEnd(endAt, { startAt }) {
-    const errorKey = findEndError(startAt, endAt);
-    return !errorKey || t(`form.${errorKey}`);
-  }
-
+function SleepFields({ control, event }) {
   return (
-    <DateTimeField
-      control={control}
-      name="endAt"
-      label={t('care.fields.endAt')}
-      emptyText={t('care.stillAsleep')}
-      validate={validateEnd}
-    />
+    <>
+      <WakeTimeField control={control} isOptional={isRunningSleep(event)} />
+      <SettlingFields control={control} />
+    </>
   );
 }
 
 const FIELDS_BY_TYPE = {
-  breast: [NursingFields],
-  bottle: [AmountField],
-  diaper: [DiaperField],
-  sleep: [SleepEndField, SettlingFields],
-  pumping: [AmountField],
-  medicine: [MedicineFields],
-  potty: [DiaperField],
+  breast: NursingFields,
+  bottle: AmountField,
+  diaper: DiaperField,
+  sleep: SleepFields,
+  pumping: AmountField,
+  medicine: MedicineFields,
+  potty: DiaperField,
 };
 
 /** The fields that only one care type has, apart from the foods. */
 export default function CareTypeFields({ control, event }) {
-  return FIELDS_BY_TYPE[event.type]?.map((Fields, index) => (
-    <Fields key={index} control={control} event={event} />
-  ));
+  const Fields = FIELDS_BY_TYPE[event.type];
+  return Fields ? <Fields control={control} event={event} /> : null;
 }

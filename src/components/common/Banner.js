@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
+import { useTextLayout } from '../../hooks/useTextLayout';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
@@ -8,7 +9,16 @@ import Icon from './Icon';
 /** `tone` is primary, warning, danger or success. `action` is `{ label, onPress }`. */
 export default function Banner({ tone = 'primary', icon, title, message, action, children }) {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const colorStyle = { backgroundColor: colors[`${tone}Tint`], borderLeftColor: colors[tone] };
+  const actionButton = action && (
+    <Button
+      variant="link"
+      color={tone}
+      style={isLargeText ? styles.stackedAction : styles.inlineAction}
+      {...action}
+    />
+  );
 
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, colorStyle]}>
@@ -22,8 +32,9 @@ export default function Banner({ tone = 'primary', icon, title, message, action,
           )}
           {Boolean(message) && <AppText size="small">{message}</AppText>}
         </View>
-        {action && <Button variant="link" color={tone} style={styles.action} {...action} />}
+        {!isLargeText && actionButton}
       </View>
+      {isLargeText && actionButton}
       {children}
     </View>
   );
@@ -38,5 +49,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  action: { maxWidth: '40%', marginVertical: -SPACING.sm },
+  stackedAction: { alignSelf: 'flex-end' },
+  inlineAction: { maxWidth: '40%', marginVertical: -SPACING.sm },
 });

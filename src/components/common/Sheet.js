@@ -33,8 +33,8 @@ export default function Sheet({ icon, tone, title, subtitle, footer, children })
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const close = () => navigation.isFocused() && navigation.goBack();
-  const [swipeHandlers] = useState(() => createSwipeHandlers(close));
+  const closeSheet = () => navigation.isFocused() && navigation.goBack();
+  const [swipeHandlers] = useState(() => createSwipeHandlers(closeSheet));
 
   // A toast would cover the sheet's lower fields.
   useLayoutEffect(hideToast, []);
@@ -44,14 +44,14 @@ export default function Sheet({ icon, tone, title, subtitle, footer, children })
       <Pressable
         aria-hidden
         focusable={false}
-        onPress={close}
+        onPress={closeSheet}
         style={[styles.backdrop, { minHeight: insets.top + SPACING.xxl }]}
       />
       <View
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={close}
+        onAccessibilityEscape={closeSheet}
         style={[
           styles.sheet,
           { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
@@ -71,7 +71,12 @@ export default function Sheet({ icon, tone, title, subtitle, footer, children })
                 </AppText>
               )}
             </View>
-            <IconButton icon="close" label={t('common.close')} onPress={close} />
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={closeSheet}
+              style={styles.closeButton}
+            />
           </View>
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
@@ -110,6 +115,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   titles: { flex: 1 },
+  closeButton: { marginLeft: -SPACING.md },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 });

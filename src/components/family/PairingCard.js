@@ -24,7 +24,8 @@ export default function PairingCard() {
 
   return (
     <ListRow
-      leading={<LinkedAvatars size={24} color="primary" />}
+      icon="account-plus-outline"
+      leading={partner && <LinkedAvatars size={24} color="primary" />}
       title={
         partner
           ? t('family.linked.cardTitle', { partnerName: partner.displayName })

@@ -1,23 +1,27 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { getServices } from '../../services/serviceRegistry';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import { getInputFrameStyle } from './inputStyles';
+import ThemedDatePicker from './ThemedDatePicker';
 
 /**
  * A button that shows `text` and opens the platform's picker. `mode` is 'date' or 'datetime'.
  * `instant` and the argument of `onChange` are instants; without a value the picker starts at now.
  */
 export default function DateInput({ label, text, mode, instant, hasError, onChange }) {
-  const { i18n } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const [openedAt, setOpenedAt] = useState(null);
-  const { DatePicker } = getServices();
+  const [previousInstant, setPreviousInstant] = useState(instant);
   const isOpen = openedAt !== null;
+
+  // An open iOS picker fills an empty field, so clearing the value closes it.
+  if (instant !== previousInstant) {
+    setPreviousInstant(instant);
+    setOpenedAt(instant === null ? null : openedAt);
+  }
 
   function handlePress() {
     Keyboard.dismiss();
@@ -39,14 +43,12 @@ export default function DateInput({ label, text, mode, instant, hasError, onChan
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       {isOpen && (
-        <DatePicker
+        <ThemedDatePicker
           label={label}
           mode={mode}
-          value={new Date(instant ?? openedAt)}
+          instant={instant ?? openedAt}
           hasValue={instant !== null}
-          language={i18n.resolvedLanguage}
-          colorScheme={scheme}
-          onChange={(date) => onChange(date.getTime())}
+          onChange={onChange}
           onClose={() => setOpenedAt(null)}
         />
       )}

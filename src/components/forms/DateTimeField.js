@@ -14,7 +14,8 @@ const SHIFT_MINUTES = [5, 15, 30];
 
 /**
  * A time that is not in the future. The form's value is an instant, or null, shown as `emptyText`.
- * `validate(instant, formValues)` adds a rule, and returns true or a message.
+ * `isClearable` adds a chip that restores null. `validate(instant, formValues)` adds a rule, and
+ * returns true or a message. A change validates the fields in `dependentNames` again.
  */
 export default function DateTimeField({
   control,
@@ -22,6 +23,8 @@ export default function DateTimeField({
   label,
   hint,
   emptyText,
+  isClearable = false,
+  dependentNames,
   validate = () => true,
 }) {
   const { t } = useTranslation();
@@ -38,11 +41,27 @@ export default function DateTimeField({
   const { field, fieldState, formState } = useController({
     control,
     name,
-    rules: { validate: validateInstant },
+    rules: { validate: validateInstant, deps: dependentNames },
   });
 
+  const shortcuts = (
+    <ChipRow role="group" aria-label={t('form.adjust', { label })}>
+      {SHIFT_MINUTES.map((minutes) => (
+        <Chip
+          key={minutes}
+          label={`−${t('format.minutes', { minutes })}`}
+          onPress={() => field.onChange((field.value ?? Date.now()) - minutes * MINUTE_MS)}
+        />
+      ))}
+      <Chip label={t('form.now')} onPress={() => field.onChange(Date.now())} />
+      {isClearable && field.value !== null && (
+        <Chip label={emptyText} onPress={() => field.onChange(null)} />
+      )}
+    </ChipRow>
+  );
+
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={fieldState.error?.message} shortcuts={shortcuts}>
       <DateInput
         mode="datetime"
         label={label}
@@ -51,16 +70,6 @@ export default function DateTimeField({
         hasError={fieldState.invalid}
         onChange={field.onChange}
       />
-      <ChipRow role="group" aria-label={t('form.adjust', { label })}>
-        {SHIFT_MINUTES.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={`−${t('format.minutes', { minutes })}`}
-            onPress={() => field.onChange((field.value ?? Date.now()) - minutes * MINUTE_MS)}
-          />
-        ))}
-        <Chip label={t('form.now')} onPress={() => field.onChange(Date.now())} />
-      </ChipRow>
     </Field>
   );
 }

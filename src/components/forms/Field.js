@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 
-/** A form control with its label above, and its hint or error below. */
-export default function Field({ label, hint, error, style, children }) {
+/** A form control with its label above. Below it come its error, `shortcuts` such as chips, and its hint. */
+export default function Field({ label, hint, error, shortcuts, style, children }) {
   return (
     <View style={[styles.field, style]}>
       <AppText size="small" weight="semibold" color="textMuted">
@@ -15,6 +15,7 @@ export default function Field({ label, hint, error, style, children }) {
           {error}
         </AppText>
       )}
+      {shortcuts}
       {!error && Boolean(hint) && (
         <AppText size="small" color="textMuted">
           {hint}

@@ -21,13 +21,15 @@ function trimTextValues(values) {
 /**
  * A sheet for a react-hook-form `form`. It passes trimmed values to `onSubmit` and then closes; if
  * `onSubmit` throws, it shows the error and keeps the input. `onDelete` adds a confirmed Delete
- * button, whose texts `deletion` (`{ title, message, confirmLabel }`) can replace.
+ * button, whose texts `deletion` (`{ title, message, confirmLabel }`) can replace. `disabledReason`
+ * shows above the buttons while `isSubmitDisabled`.
  */
 export default function FormSheet({
   form,
   onSubmit,
   submitLabel,
   isSubmitDisabled = false,
+  disabledReason,
   onDelete,
   deletion,
   secondaryAction,
@@ -39,6 +41,7 @@ export default function FormSheet({
   const { root: submitError, ...fieldErrors } = errors;
   const errorMessage =
     Object.keys(fieldErrors).length > 0 ? t('form.checkFields') : submitError?.message;
+  const footerMessage = (isSubmitDisabled && disabledReason) || errorMessage;
   const deleteLabel = deletion?.confirmLabel ?? t('common.delete');
 
   async function submitValues(values) {
@@ -66,9 +69,9 @@ export default function FormSheet({
 
   const footer = (
     <>
-      {Boolean(errorMessage) && (
+      {Boolean(footerMessage) && (
         <AppText aria-live="polite" size="small" weight="medium" color="danger" isCentered>
-          {errorMessage}
+          {footerMessage}
         </AppText>
       )}
       <View style={styles.actions}>

@@ -23,7 +23,7 @@ export default function ListField({
 }) {
   const { t } = useTranslation();
 
-  function validate(list) {
+  function validateList(list) {
     const allItems = getListItems(list);
     if (allItems.length > maxCount) {
       return t('form.tooManyItems', { label, maxCount });
@@ -35,7 +35,7 @@ export default function ListField({
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name, rules: { validate } });
+  } = useController({ control, name, rules: { validate: validateList } });
   const addDraft = () => onChange(createListValue(getListItems(value)));
   const removeItem = (item) =>
     onChange({ ...value, items: value.items.filter((other) => other !== item) });

@@ -37,7 +37,7 @@ export default function NumberField({
     return text.trim() === '' ? null : ((isDecimal ? parseDecimal : parseInteger)(text) ?? NaN);
   }
 
-  function validate(number) {
+  function validateNumber(number) {
     const isValid = number === null ? !isRequired : number >= range.min && number <= range.max;
     const limits = { min: formatNumber(range.min), max: formatNumber(range.max) };
     return (
@@ -48,7 +48,7 @@ export default function NumberField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name, rules: { validate } });
+  } = useController({ control, name, rules: { validate: validateNumber } });
 
   function handleChangeText(text) {
     setTypedText(text);
@@ -67,8 +67,26 @@ export default function NumberField({
     />
   );
 
+  const shortcuts = (
+    <>
+      {presets.length > 0 && (
+        <ChipRow>
+          {presets.map((preset) => (
+            <Chip
+              key={preset}
+              label={t('format.quantity', { amount: formatNumber(preset), unit })}
+              isSelected={value === preset}
+              onPress={() => onChange(preset)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {children}
+    </>
+  );
+
   return (
-    <Field label={label} hint={hint} error={error?.message} style={style}>
+    <Field label={label} hint={hint} error={error?.message} shortcuts={shortcuts} style={style}>
       <Input
         ref={ref}
         label={label}
@@ -89,19 +107,6 @@ export default function NumberField({
           </>
         }
       />
-      {presets.length > 0 && (
-        <ChipRow>
-          {presets.map((preset) => (
-            <Chip
-              key={preset}
-              label={t('format.quantity', { amount: formatNumber(preset), unit })}
-              isSelected={value === preset}
-              onPress={() => onChange(preset)}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {children}
     </Field>
   );
 }

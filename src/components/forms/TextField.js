@@ -31,7 +31,7 @@ export default function TextField({
   } = useController({ control, name, rules: { validate: validateText } });
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={error?.message} shortcuts={children}>
       <Input
         ref={ref}
         label={label}
@@ -41,7 +41,6 @@ export default function TextField({
         hasError={Boolean(error)}
         {...inputProps}
       />
-      {children}
     </Field>
   );
 }

@@ -1,57 +1,47 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createSubject } from '../../../functions/src/domain/subjects';
-import { CARE_TYPES } from '../../constants/careTypes';
 import { SPACING } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useMembers } from '../../hooks/useFamily';
 import { useHandover } from '../../hooks/useHandover';
 import { useOpenedAt } from '../../hooks/useOpenedAt';
 import { formatRecentTime, listHandoverLines } from '../../i18n/handoverText';
+import { selectPreviewLines } from '../../utils/handover';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
+import Button from '../common/Button';
 import Card from '../common/Card';
-import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import ThankButton from '../thanks/ThankButton';
-
-function HandoverLine({ type, label, text }) {
-  const { icon, tone } = CARE_TYPES[type];
-  return (
-    <View testID="handover-line" style={styles.line}>
-      <Icon name={icon} size={18} color={tone} />
-      <AppText size="small" style={styles.texts}>
-        <AppText size="small" weight="bold">{`${label} `}</AppText>
-        {text}
-      </AppText>
-    </View>
-  );
-}
+import HandoverLines from './HandoverLines';
 
 function Handover({ childId, partner, openedAt }) {
   const { t } = useTranslation();
   const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { events, dismissHandover } = useHandover({ childId, partnerId: partner.id, openedAt });
 
   if (events.length === 0) {
     return null;
   }
 
-  const firstEvent = events.at(-1);
+  const lines = listHandoverLines(events, today);
   return (
     <Card testID="handover-card" style={styles.card}>
       <View style={styles.header}>
         <View aria-hidden>
           <Avatar uid={partner.id} size={32} />
         </View>
-        <View style={styles.texts}>
+        <View style={styles.titles}>
           <AppText role="heading" weight="bold">
             {t('handover.title', { name: partner.displayName })}
           </AppText>
           <AppText size="small" color="textMuted">
             {t('handover.since', {
               count: events.length,
-              time: formatRecentTime(firstEvent.startAt, today),
+              time: formatRecentTime(events.at(-1).startAt, today),
             })}
           </AppText>
         </View>
@@ -62,14 +52,26 @@ function Handover({ childId, partner, openedAt }) {
           style={styles.dismissButton}
         />
       </View>
-      {listHandoverLines(events, today).map(({ key, ...line }) => (
-        <HandoverLine key={key} {...line} />
-      ))}
-      <ThankButton
-        variant="pill"
-        refId={events[0].id}
-        subject={createSubject('handover', childId)}
+      <HandoverLines
+        lines={isExpanded ? lines : selectPreviewLines(lines)}
+        isTruncated={!isExpanded}
       />
+      <View style={styles.actions}>
+        <Button
+          variant="link"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={t(isExpanded ? 'handover.collapse' : 'handover.expand')}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.expandButton}
+        />
+        <ThankButton
+          variant="pill"
+          refId={events[0].id}
+          subject={createSubject('handover', childId)}
+          style={styles.thankButton}
+        />
+      </View>
     </Card>
   );
 }
@@ -86,9 +88,17 @@ export default function HandoverCard({ child }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  card: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
   dismissButton: { marginRight: -SPACING.md },
-  line: { flexDirection: 'row', gap: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: SPACING.xs,
+    columnGap: SPACING.md,
+  },
+  expandButton: { marginLeft: -SPACING.xs },
+  thankButton: { maxWidth: '100%' },
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useTheme } from '../../hooks/useTheme';
-import { getServices } from '../../services/serviceRegistry';
 import { addDaysToDate, toDateString, toInstant } from '../../utils/dates';
 import { findDateError } from '../../utils/timeValidation';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
+import ThemedDatePicker from '../forms/ThemedDatePicker';
 
 /** Shows `text`, and changes `date` by `stepDays` or with the platform's picker, up to today. */
 export default function DateStepper({
@@ -22,12 +22,11 @@ export default function DateStepper({
   nextLabel,
   onChange,
 }) {
-  const { t, i18n } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [errorKey, setErrorKey] = useState(null);
-  const { DatePicker } = getServices();
   const label = t('history.date');
 
   function changeDate(nextDate) {
@@ -75,14 +74,12 @@ export default function DateStepper({
         />
       </View>
       {isPickerOpen && (
-        <DatePicker
+        <ThemedDatePicker
           label={label}
           mode="date"
-          value={new Date(toInstant(date))}
+          instant={toInstant(date)}
           hasValue
-          language={i18n.resolvedLanguage}
-          colorScheme={scheme}
-          onChange={(value) => changeDate(toDateString(value))}
+          onChange={(instant) => changeDate(toDateString(instant))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

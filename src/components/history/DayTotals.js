@@ -37,7 +37,7 @@ function TotalTile({ metric, value }) {
 
 /** A child's totals of `date`. On a day of meals without milk feeds, meals replace the feeds. */
 export default function DayTotals({ childId, date }) {
-  const { days, isLoaded } = useDailyCareTotals(childId, date, 1);
+  const { days, isLoaded, isComplete } = useDailyCareTotals(childId, date, 1);
   const [{ values }] = days;
   const hasMeals = values.meals > 0;
   const metrics = [
@@ -47,11 +47,17 @@ export default function DayTotals({ childId, date }) {
     ...(hasMeals && values.bottle === 0 ? [] : ['bottle']),
     ...(hasMeals ? ['meals'] : []),
   ];
+  // On an incomplete day, a zero can mean that the records have not arrived.
+  const isKnown = (metric) => isLoaded && (isComplete || values[metric] > 0);
 
   return (
     <View style={styles.grid}>
       {metrics.map((metric) => (
-        <TotalTile key={metric} metric={metric} value={isLoaded ? values[metric] : undefined} />
+        <TotalTile
+          key={metric}
+          metric={metric}
+          value={isKnown(metric) ? values[metric] : undefined}
+        />
       ))}
     </View>
   );

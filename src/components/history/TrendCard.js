@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { CARE_METRICS } from '../../constants/careMetrics';
-import { CONTENT_STYLE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { joinList } from '../../i18n/formatters';
 import { formatMetricValue } from '../../i18n/historyText';
@@ -37,10 +38,8 @@ function LabelRow({ texts, ...textProps }) {
 export default function TrendCard({ metric, average, bars }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
+  const chartWidth = useCardContentWidth();
   const { icon, tone } = CARE_METRICS[metric];
-  const contentWidth = Math.min(windowWidth, CONTENT_STYLE.maxWidth);
-  const chartWidth = contentWidth - 2 * (CONTENT_STYLE.paddingHorizontal + SPACING.lg);
   const spacing = chartWidth / bars.length - BAR_WIDTH;
   const title = t(`patterns.trends.${metric}`);
   const spokenBars = bars

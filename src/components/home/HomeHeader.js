@@ -21,7 +21,7 @@ export default function HomeHeader({ child }) {
   const { members, partner } = useMembers();
 
   return (
-    <View style={styles.header}>
+    <View>
       <View style={styles.topRow}>
         <Touchable
           aria-label={child ? t('children.switch', { name: child.name }) : t('children.title')}
@@ -46,18 +46,18 @@ export default function HomeHeader({ child }) {
       </View>
       <View style={styles.subtitle}>
         {child && (
-          <AppText size="small" color="textMuted">
+          <AppText size="small" color="textMuted" style={styles.age}>
             {formatAge(child.birthDate, today)} ·
           </AppText>
         )}
-        <SyncIndicator />
+        <SyncIndicator style={styles.indicator} />
       </View>
     </View>
   );
 }
 
+// The name's touch area grows upwards and the indicator's downwards, so that they do not overlap.
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   topRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   switcher: {
     flexShrink: 1,
@@ -65,14 +65,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingTop: SPACING.sm,
   },
   name: { flexShrink: 1 },
-  avatars: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  subtitle: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.xs,
-    marginTop: -SPACING.xs,
+  avatars: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  age: { paddingTop: SPACING.xs },
+  indicator: {
+    minHeight: SIZES.touchTarget,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl + 2,
   },
 });

@@ -69,7 +69,7 @@ function AwakeTile({ childId, onPress }) {
       : t('home.awakeFor', { duration: formatDuration(awakeMinutes) });
   }
 
-  return <Tile type="sleep" detail={getDetail()} onPress={onPress} />;
+  return <Tile type="sleep" details={[getDetail()]} onPress={onPress} />;
 }
 
 /**

@@ -27,6 +27,7 @@ export default function OnboardingLayout({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const cardColors = { backgroundColor: colors.surface, boxShadow: `0 8px 24px ${colors.shadow}` };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -55,7 +56,7 @@ export default function OnboardingLayout({
           </AppText>
         </Gradient>
         <View style={styles.body}>
-          <View style={[styles.card, { backgroundColor: colors.surface }]}>{children}</View>
+          <View style={[styles.card, cardColors]}>{children}</View>
           {footer}
         </View>
       </ScrollView>
@@ -82,6 +83,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.xl,
     borderRadius: RADII.tile,
-    boxShadow: '0 8px 24px rgba(17, 19, 29, 0.14)',
   },
 });

@@ -14,7 +14,7 @@ export default function OverlongSleepBanner({ eventId, startAt }) {
       tone="warning"
       icon="timer-alert-outline"
       title={t('sleepEnd.bannerTitle')}
-      message={t('sleepEnd.started', { time: formatDateTime(startAt, today) })}
+      message={t('sleepEnd.bannerMessage', { time: formatDateTime(startAt, today) })}
       action={{
         label: t('sleepEnd.setEnd'),
         onPress: () => navigation.navigate('SleepEnd', { eventId }),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import { useSleepEstimate } from '../../hooks/useSleepEstimate';
+import { useTextLayout } from '../../hooks/useTextLayout';
 import { formatDuration, formatTime } from '../../i18n/formatters';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -22,6 +23,7 @@ function describeRemainingTime(t, remainingMinutes) {
 
 function EstimateCard({ estimate: { kind, at, basis, sampleCount, remainingMinutes } }) {
   const { t } = useTranslation();
+  const isStacked = useTextLayout().isLargeText;
   // While the child sleeps, the sleep tile is Home's one gradient.
   const isAsleep = kind === 'wake';
   const Container = isAsleep ? Card : Gradient;
@@ -39,17 +41,19 @@ function EstimateCard({ estimate: { kind, at, basis, sampleCount, remainingMinut
         size={26}
         color={isAsleep ? 'sleep' : color}
       />
-      <View style={styles.estimate}>
-        <AppText size="small" color={detailColor}>
-          {t(`sleepPrediction.${titleGroup}.${kind}`)}
-        </AppText>
-        <AppText size="heading" weight="bold" color={color} isTabular>
-          {t('sleepPrediction.time', { time: formatTime(at) })}
+      <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+        <View style={!isStacked && styles.estimate}>
+          <AppText size="small" color={detailColor}>
+            {t(`sleepPrediction.${titleGroup}.${kind}`)}
+          </AppText>
+          <AppText size="heading" weight="bold" color={color} isTabular>
+            {t('sleepPrediction.time', { time: formatTime(at) })}
+          </AppText>
+        </View>
+        <AppText size="small" color={detailColor} style={!isStacked && styles.details}>
+          {details.filter(Boolean).join('\n')}
         </AppText>
       </View>
-      <AppText size="small" color={detailColor} style={styles.details}>
-        {details.filter(Boolean).join('\n')}
-      </AppText>
     </Container>
   );
 }
@@ -67,7 +71,7 @@ function SleepPredictionCard({ child }) {
   return (
     <Card testID="sleep-prediction" style={styles.card}>
       <Icon name="weather-night" size={26} color="sleep" />
-      <AppText size="small" color="textMuted" style={styles.message}>
+      <AppText size="small" color="textMuted" style={styles.texts}>
         {t(`sleepPrediction.reasons.${estimate.kind}`)}
       </AppText>
     </Card>
@@ -86,7 +90,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 2,
     borderRadius: RADII.card,
   },
-  estimate: { maxWidth: '50%' },
+  texts: { flex: 1 },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  estimate: { maxWidth: '60%' },
   details: { flex: 1, textAlign: 'right' },
-  message: { flex: 1 },
 });

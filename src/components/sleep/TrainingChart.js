@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_STYLE, SPACING } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { formatDate, formatDuration } from '../../i18n/formatters';
 import { listChartSlots } from '../../utils/sleepPlans';
 import AppText from '../common/AppText';
@@ -9,7 +10,6 @@ import NightBars, { Y_AXIS_WIDTH } from './NightBars';
 
 const MIN_SLOT_COUNT = 7;
 const MAX_LABELLED_SLOT_COUNT = 14;
-const HORIZONTAL_PADDING = 2 * (CONTENT_STYLE.paddingHorizontal + SPACING.lg);
 
 function ChartTitle({ title, unit, lastValue }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ function DateAxis({ dates }) {
 /** Total sleep above wakings, on one axis of dates. `nights` are finished, and at least one. */
 export default function TrainingChart({ nights }) {
   const { t } = useTranslation();
-  const width = Math.min(useWindowDimensions().width, CONTENT_STYLE.maxWidth) - HORIZONTAL_PADDING;
+  const width = useCardContentWidth();
   const slots = listChartSlots(nights, MIN_SLOT_COUNT);
   const [first, last] = [nights[0].metrics, nights.at(-1).metrics];
   const description = t('sleepTraining.chart.description', {

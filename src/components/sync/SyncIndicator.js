@@ -6,16 +6,15 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-export default function SyncIndicator() {
+export default function SyncIndicator({ style }) {
   const navigation = useNavigation();
   const { icon, tone, label } = useSyncSummary();
 
   return (
     <Touchable
       aria-label={label}
-      hitSlop={SPACING.md + 1}
       onPress={() => navigation.navigate('SyncStatus')}
-      style={styles.indicator}
+      style={[styles.indicator, style]}
     >
       <Icon name={icon} size={16} color={tone} />
       <AppText size="small" color={tone === 'danger' ? tone : 'textMuted'} style={styles.label}>

@@ -1,6 +1,7 @@
 import i18next from '..';
 import {
   formatAge,
+  formatDateSpan,
   formatDuration,
   formatElapsed,
   formatRelativeDate,
@@ -19,6 +20,20 @@ describe.each([
     [500, ['8 h 20 min', '8時間20分']],
   ])('a duration of %p minutes', (minutes, expected) => {
     expect(formatDuration(minutes)).toBe(expected[index]);
+  });
+
+  test.each([
+    ['2025-06-01', '2025-06-07', undefined, ['1 Jun – 7 Jun 2025', '2025年6月1日〜6月7日']],
+    ['2025-06-01', '2025-06-01', undefined, ['1 Jun 2025', '2025年6月1日']],
+    ['2024-12-30', '2025-01-05', '2025-06-10', ['30 Dec – 5 Jan', '12月30日〜1月5日']],
+    [
+      '2024-12-30',
+      '2025-01-05',
+      '2026-06-10',
+      ['30 Dec 2024 – 5 Jan 2025', '2024年12月30日〜2025年1月5日'],
+    ],
+  ])('the span from %s to %s when today is %s', (firstDate, lastDate, today, expected) => {
+    expect(formatDateSpan(firstDate, lastDate, today)).toBe(expected[index]);
   });
 
   test.each([

@@ -2,6 +2,8 @@ import NewFamilyWatcher from '../../components/family/NewFamilyWatcher';
 import SyncAlertWatcher from '../../components/sync/SyncAlertWatcher';
 import CareEventSheet from '../../screens/main/care/CareEventSheet';
 import MoreCareSheet from '../../screens/main/care/MoreCareSheet';
+import NewCareEventSheet from '../../screens/main/care/NewCareEventSheet';
+import NursingTimerSheet from '../../screens/main/care/NursingTimerSheet';
 import SettlingSheet from '../../screens/main/care/SettlingSheet';
 import ChildFormSheet from '../../screens/main/children/ChildFormSheet';
 import ChildPickerSheet from '../../screens/main/children/ChildPickerSheet';
@@ -15,6 +17,8 @@ export default {
   sheets: {
     CareEvent: CareEventSheet,
     MoreCare: MoreCareSheet,
+    NewCareEvent: NewCareEventSheet,
+    NursingTimer: NursingTimerSheet,
     Settling: SettlingSheet,
     ChildForm: ChildFormSheet,
     ChildPicker: ChildPickerSheet,

@@ -1,6 +1,4 @@
 import { CARE_TYPES } from '../../constants/careTypes';
-import NewCareEventSheet from '../../screens/main/care/NewCareEventSheet';
-import NursingTimerSheet from '../../screens/main/care/NursingTimerSheet';
 import CareTypePickerSheet from '../../screens/main/history/CareTypePickerSheet';
 import FoodsTriedScreen from '../../screens/main/history/FoodsTriedScreen';
 import HistoryScreen from '../../screens/main/history/HistoryScreen';
@@ -8,11 +6,7 @@ import PatternsScreen from '../../screens/main/history/PatternsScreen';
 
 export default {
   screens: { History: HistoryScreen, Patterns: PatternsScreen, FoodsTried: FoodsTriedScreen },
-  sheets: {
-    CareTypePicker: CareTypePickerSheet,
-    NewCareEvent: NewCareEventSheet,
-    NursingTimer: NursingTimerSheet,
-  },
+  sheets: { CareTypePicker: CareTypePickerSheet },
   moreLinks: [
     {
       routeName: 'History',

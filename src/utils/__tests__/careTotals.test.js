@@ -51,6 +51,23 @@ test('a running sleep counts until now', () => {
   expect(getSleepMinutes(events, '2025-06-10', toInstant('2025-06-10T13:45'))).toBe(45);
 });
 
+test.each([
+  ['running for 14 hours counts', null, '2025-06-10T15:00', 840],
+  ['running for over 14 hours does not count', null, '2025-06-10T15:01', 0],
+  ['ended after over 14 hours counts', '2025-06-10T16:00', '2025-06-10T17:00', 900],
+])('a sleep %s', (_title, end, localNow, expectedMinutes) => {
+  const events = [buildSleep('2025-06-10T01:00', end)];
+  expect(getSleepMinutes(events, '2025-06-10', toInstant(localNow))).toBe(expectedMinutes);
+});
+
+test('a forgotten timer does not absorb the sleeps that were logged during it', () => {
+  const events = [
+    buildSleep('2025-06-09T20:00', null),
+    buildSleep('2025-06-10T10:00', '2025-06-10T10:45'),
+  ];
+  expect(getSleepMinutes(events, '2025-06-10', toInstant('2025-06-10T13:00'))).toBe(45);
+});
+
 test('a running sleep from a clock that is ahead counts no negative time', () => {
   const events = [buildSleep('2025-06-10T13:02', null)];
   expect(getSleepMinutes(events, '2025-06-10', toInstant('2025-06-10T13:00'))).toBe(0);

@@ -33,18 +33,26 @@ function expectLines(expectedTexts) {
   expectedTexts.forEach((text, index) => expect(lines[index]).toHaveTextContent(text));
 }
 
-test('it summarizes the last feed, sleep, diapers, medicine, other care and notes', async () => {
-  await renderWithEvents([
-    [900, 'medicine', { medicineName: 'Syrup', medicineAmount: '2 ml' }],
-    [240, 'bottle', { amountMl: 120 }],
-    [180, 'sleep', { endAt: getPastInstant(120), settleMin: 25, difficulty: 'hard' }],
-    [100, 'bath'],
-    [60, 'bottle', { amountMl: 140 }],
-    [30, 'diaper', { diaper: 'dirty', note: 'A little rash' }],
-  ]);
+const EVENTS_OF_EACH_KIND = [
+  [900, 'medicine', { medicineName: 'Syrup', medicineAmount: '2 ml' }],
+  [240, 'bottle', { amountMl: 120 }],
+  [180, 'sleep', { endAt: getPastInstant(120), settleMin: 25, difficulty: 'hard' }],
+  [100, 'bath'],
+  [60, 'bottle', { amountMl: 140 }],
+  [30, 'diaper', { diaper: 'dirty', note: 'A little rash' }],
+];
+
+test('collapsed, it shows three lines, and prefers medicine, notes and sleep', async () => {
+  await renderWithEvents(EVENTS_OF_EACH_KIND);
+  expectLines([/^Last sleep/, /^Medicine/, /^Note/]);
+});
+
+test('expanded, it has the last feed, sleep, diaper, medicine, other care and notes', async () => {
+  await renderWithEvents(EVENTS_OF_EACH_KIND);
+  await press('Show all');
   expectLines([
     'Last feed 12:05 · Bottle · 140 ml · 2 in all',
-    'Last sleep 10:05 · Woke at 11:05 · Hard to settle · 25 min',
+    'Last sleep 10:05 · Hard to settle · 25 min · Woke at 11:05',
     'Last diaper 12:35 · Dirty',
     'Medicine Yesterday, 22:05 · Syrup · 2 ml',
     'Bath 11:25',

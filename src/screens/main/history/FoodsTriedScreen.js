@@ -8,8 +8,8 @@ import Icon from '../../../components/common/Icon';
 import LoadingState from '../../../components/common/LoadingState';
 import Screen from '../../../components/common/Screen';
 import Input from '../../../components/forms/Input';
-import ChildScreenHeader from '../../../components/history/ChildScreenHeader';
-import NoChildScreen from '../../../components/history/NoChildScreen';
+import ChildScreenHeader from '../../../components/children/ChildScreenHeader';
+import NoChildScreen from '../../../components/children/NoChildScreen';
 import TriedFoodRow from '../../../components/history/TriedFoodRow';
 import { CARE_TYPES } from '../../../constants/careTypes';
 import { useCareHistory } from '../../../hooks/useCareHistory';
@@ -32,6 +32,9 @@ function FoodList({ child }) {
     }
     if (foods.length > 0) {
       return <EmptyState icon="magnify" message={t('foods.noMatch', { query: query.trim() })} />;
+    }
+    if (!isComplete) {
+      return null;
     }
     const logMeal = () => navigation.navigate('NewCareEvent', { childId: child.id, type: 'food' });
     return (

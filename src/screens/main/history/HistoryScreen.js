@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CareTimeline from '../../../components/care/CareTimeline';
 import EmptyState from '../../../components/common/EmptyState';
-import ChildScreenHeader from '../../../components/history/ChildScreenHeader';
+import ChildScreenHeader from '../../../components/children/ChildScreenHeader';
 import DateStepper from '../../../components/history/DateStepper';
 import DayTotals from '../../../components/history/DayTotals';
 import HistoryFilters, {
   matchesFilters,
   NO_FILTERS,
 } from '../../../components/history/HistoryFilters';
-import NoChildScreen from '../../../components/history/NoChildScreen';
+import NoChildScreen from '../../../components/children/NoChildScreen';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useToday } from '../../../hooks/useClock';
 import { formatDayTitle } from '../../../i18n/historyText';

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Screen from '../../../components/common/Screen';
 import SegmentedTabs from '../../../components/common/SegmentedTabs';
-import ChildScreenHeader from '../../../components/history/ChildScreenHeader';
+import ChildScreenHeader from '../../../components/children/ChildScreenHeader';
 import DateStepper from '../../../components/history/DateStepper';
-import NoChildScreen from '../../../components/history/NoChildScreen';
+import NoChildScreen from '../../../components/children/NoChildScreen';
 import PatternCharts from '../../../components/history/PatternCharts';
 import { SPACING } from '../../../constants/theme';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useToday } from '../../../hooks/useClock';
-import { formatDateSpan } from '../../../i18n/historyText';
+import { formatDateSpan } from '../../../i18n/formatters';
 import { DAYS_PER_WEEK, getMonday } from '../../../utils/carePatterns';
 import { addDaysToDate } from '../../../utils/dates';
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import CareTimeline from '../../../components/care/CareTimeline';
-import TimelineHeader from '../../../components/care/TimelineHeader';
 import NoChildState from '../../../components/children/NoChildState';
 import EmptyState from '../../../components/common/EmptyState';
 import Screen from '../../../components/common/Screen';
@@ -8,11 +7,12 @@ import PairingCard from '../../../components/family/PairingCard';
 import HandoverCard from '../../../components/handover/HandoverCard';
 import CareGrid from '../../../components/home/CareGrid';
 import HomeHeader from '../../../components/home/HomeHeader';
+import TodayHeader from '../../../components/home/TodayHeader';
 import SleepPredictionCard from '../../../components/sleep/SleepPredictionCard';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useToday } from '../../../hooks/useClock';
 
-export default function HomeScreen({ navigation }) {
+export default function HomeScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const child = useSelectedChild();
@@ -29,21 +29,17 @@ export default function HomeScreen({ navigation }) {
 
   return (
     <CareTimeline
+      key={child.id}
       childId={child.id}
       date={today}
       header={header}
       emptyState={<EmptyState icon="gesture-tap" message={t('home.empty')} />}
     >
-      <CareGrid key={child.id} child={child} />
+      <CareGrid child={child} />
       <SleepPredictionCard child={child} />
       <HandoverCard child={child} />
       <PairingCard />
-      <TimelineHeader
-        childId={child.id}
-        date={today}
-        title={t('common.today')}
-        action={{ label: t('home.history'), onPress: () => navigation.navigate('History') }}
-      />
+      <TodayHeader childId={child.id} today={today} />
     </CareTimeline>
   );
 }

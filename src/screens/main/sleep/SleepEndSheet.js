@@ -7,7 +7,7 @@ import ChipRow from '../../../components/common/ChipRow';
 import MissingRecordSheet from '../../../components/common/MissingRecordSheet';
 import Field from '../../../components/forms/Field';
 import FormSheet from '../../../components/forms/FormSheet';
-import WakeTimeField from '../../../components/sleep/WakeTimeField';
+import WakeTimeField from '../../../components/care/WakeTimeField';
 import { CARE_TYPES } from '../../../constants/careTypes';
 import { HOUR_MS } from '../../../constants/time';
 import { useRunningSleeps } from '../../../hooks/useCareEvents';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ChildSwitcher from '../../../components/children/ChildSwitcher';
-import NoChildState from '../../../components/children/NoChildState';
+import ChildScreenHeader from '../../../components/children/ChildScreenHeader';
+import NoChildScreen from '../../../components/children/NoChildScreen';
 import EmptyState from '../../../components/common/EmptyState';
 import ListRow from '../../../components/common/ListRow';
 import Screen from '../../../components/common/Screen';
-import ScreenHeader from '../../../components/common/ScreenHeader';
 import SectionHeader from '../../../components/common/SectionHeader';
 import ExpandableRows from '../../../components/sleep/ExpandableRows';
 import PlanDetails from '../../../components/sleep/PlanDetails';
@@ -59,17 +58,15 @@ function ChildPlans({ childId }) {
 export default function SleepTrainingScreen() {
   const { t } = useTranslation();
   const child = useSelectedChild();
-  const header = (
-    <ScreenHeader
-      hasBackButton
-      title={t('sleepTraining.title')}
-      subtitle={child && <ChildSwitcher child={child} />}
-    />
-  );
+  const title = t('sleepTraining.title');
+
+  if (!child) {
+    return <NoChildScreen title={title} />;
+  }
 
   return (
-    <Screen header={header}>
-      {child ? <ChildPlans key={child.id} childId={child.id} /> : <NoChildState />}
+    <Screen header={<ChildScreenHeader title={title} child={child} />}>
+      <ChildPlans key={child.id} childId={child.id} />
     </Screen>
   );
 }

@@ -8,18 +8,19 @@ import MissingRecordSheet from '../../../components/common/MissingRecordSheet';
 import DateTimeField from '../../../components/forms/DateTimeField';
 import FormSheet from '../../../components/forms/FormSheet';
 import NumberField from '../../../components/forms/NumberField';
-import WakeTimeField from '../../../components/sleep/WakeTimeField';
+import WakeTimeField from '../../../components/care/WakeTimeField';
 import { CARE_TYPES } from '../../../constants/careTypes';
 import { useCurrentMinute } from '../../../hooks/useClock';
 import { useRecord } from '../../../hooks/useRecords';
 import { useTrainingNights } from '../../../hooks/useSleepPlans';
-import { formatDateSpan, formatSleepTimes } from '../../../i18n/sleepText';
+import { formatDateSpan } from '../../../i18n/formatters';
+import { formatSleepTimes } from '../../../i18n/sleepText';
 import {
   createCareEvent,
   deleteCareEvent,
   updateCareEvent,
 } from '../../../services/careEventService';
-import { getUtcOffsetMinutes } from '../../../utils/dates';
+import { getEditedUtcOffset } from '../../../utils/dates';
 import {
   findBedtimeError,
   findOverlappingSleep,
@@ -45,8 +46,7 @@ function NightForm({ plan, sleep }) {
     if (startAt === null) {
       return t('form.choose', { label: bedtimeLabel });
     }
-    const utcOffsetMinutes =
-      startAt === sleep?.startAt ? sleep.utcOffsetMinutes : getUtcOffsetMinutes(startAt);
+    const utcOffsetMinutes = getEditedUtcOffset(sleep, sleep?.startAt, startAt);
     const errorKey = findBedtimeError(plan, { startAt, utcOffsetMinutes });
     const dates = formatDateSpan(plan.startDate, getLastPlanDate(plan));
     return !errorKey || t(`sleepTraining.nightForm.${errorKey}`, { dates });
@@ -78,6 +78,7 @@ function NightForm({ plan, sleep }) {
         name="startAt"
         label={bedtimeLabel}
         emptyText={t('sleepEnd.pickTime')}
+        dependentNames={['endAt']}
         validate={validateBedtime}
       />
       <WakeTimeField control={control} validate={validateOverlap} />

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   applyChange,
   NOW,
@@ -49,6 +50,16 @@ describe('editing', () => {
     await press('Wet', 'radio');
     await press('Save');
     expect(getSavedEvent()).toMatchObject({ diaper: 'wet', note: 'From the tablet' });
+  });
+
+  test('an end that was set by mistake can be cleared from a running sleep', async () => {
+    const { getSavedEvent } = await openEvent({ type: 'sleep' });
+    await pickDate('Woke up', '2025-06-10T13:00');
+    await press('Still asleep');
+    expect(screen.getByRole('button', { name: 'Woke up: Still asleep' })).toBeCollapsed();
+    await typeText('Note', 'In the stroller');
+    await press('Save');
+    expect(getSavedEvent()).toMatchObject({ endAt: null, note: 'In the stroller' });
   });
 
   test('an offline edit shows as pending', async () => {
@@ -106,6 +117,14 @@ describe('bad input', () => {
     expect(getSavedEvent()).toMatchObject({ startAt: START_AT, endAt: NOW });
   });
 
+  test("correcting a sleep's start removes the error of its end", async () => {
+    await openEvent({ type: 'sleep', endAt: NOW });
+    await pickDate('Woke up', '2025-06-10T09:00');
+    await press('Save');
+    await pickDate('Fell asleep', '2025-06-10T08:00');
+    expect(screen.queryByText('The end must come after the start.')).toBeNull();
+  });
+
   test('a note over 1,000 characters is refused', async () => {
     await openEvent({ type: 'bath' });
     await typeText('Note', 'a'.repeat(1001));
@@ -128,6 +147,14 @@ describe('unsaved input', () => {
     await press('Close');
     await press('Keep editing');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Splashed');
+  });
+
+  test('the question hides the keyboard', async () => {
+    await openEvent({ type: 'bath' });
+    await typeText('Note', 'Splashed');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await press('Close');
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('Discard closes the form without saving', async () => {
@@ -168,6 +195,14 @@ describe('allergy alert', () => {
       expect(getSavedEvent().foods).toEqual([food]);
     },
   );
+
+  test('the footer says why Save is disabled until the acknowledgement', async () => {
+    const reason = 'To save, read the red alert and check its box.';
+    await openEvent({ type: 'food', foods: ['Egg porridge'] }, { child });
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+    await press('I’ve read this', 'checkbox');
+    expect(screen.queryByText(reason)).toBeNull();
+  });
 
   test('a food added after the acknowledgement needs a new one', async () => {
     await openEvent({ type: 'food', foods: ['Egg porridge'] }, { child });

@@ -68,6 +68,7 @@ describe('choosing a day', () => {
     await openRoute('History', { date: '2024-12-24' });
     expect(screen.getByText(/^Older records are still downloading/)).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+    expect(screen.getByLabelText('Feeds: –')).toBeOnTheScreen();
     await applyChange(releaseBackfill);
     expect(queryTimelineRows()).toHaveLength(1);
   });

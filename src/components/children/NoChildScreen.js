@@ -1,4 +1,4 @@
-import NoChildState from '../children/NoChildState';
+import NoChildState from './NoChildState';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 

@@ -1,4 +1,4 @@
-import ChildSwitcher from '../children/ChildSwitcher';
+import ChildSwitcher from './ChildSwitcher';
 import ScreenHeader from '../common/ScreenHeader';
 
 export default function ChildScreenHeader({ child, ...headerProps }) {

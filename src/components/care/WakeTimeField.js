@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { findEndError } from '../../utils/timeValidation';
 import DateTimeField from '../forms/DateTimeField';
 
-/** A required `endAt` that follows the form's `startAt`. `validate` adds a rule. */
-export default function WakeTimeField({ control, validate = () => true }) {
+/**
+ * A sleep's `endAt`, which must follow the form's `startAt`. With `isOptional`, null means that the
+ * sleep is running. `validate` adds a rule.
+ */
+export default function WakeTimeField({ control, isOptional = false, validate = () => true }) {
   const { t } = useTranslation();
 
   function validateEnd(endAt, formValues) {
     if (endAt === null) {
-      return t('sleepEnd.required');
+      return isOptional || t('sleepEnd.required');
     }
     if (formValues.startAt === null) {
       return true;
@@ -23,7 +26,8 @@ export default function WakeTimeField({ control, validate = () => true }) {
       control={control}
       name="endAt"
       label={t('care.fields.endAt')}
-      emptyText={t('sleepEnd.pickTime')}
+      emptyText={t(isOptional ? 'care.stillAsleep' : 'sleepEnd.pickTime')}
+      isClearable={isOptional}
       validate={validateEnd}
     />
   );
