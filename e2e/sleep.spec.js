@@ -23,6 +23,12 @@ function seedSleeps(sleeps, child) {
   return seedTestFamily({ now, child, records });
 }
 
+/** Start and stop share one double-press guard, which a changed system time does not advance. */
+async function pressSleepTile(page, name) {
+  await waitForNextPress(page);
+  await getButton(page, name).click();
+}
+
 async function openTraining(page) {
   await openTab(page, 'More');
   await getButton(page, /^Sleep training/).click();
@@ -35,16 +41,16 @@ test('the card goes from empty to the next nap, a passed time and the next wake-
   const page = await openHome(family.mioId, { now });
   await expect(getCard(page)).toContainText('Log a few sleeps to see predictions.');
 
-  await getButton(page, /^Start sleep/).click();
+  await pressSleepTile(page, /^Start sleep/);
   await page.clock.setSystemTime(toInstant(`${DATE}T13:50`));
-  await getButton(page, /^Woke up/).click();
+  await pressSleepTile(page, /^Woke up/);
   await getButton(page, 'Skip').click();
   await expect(getCard(page)).toContainText(/Next nap around15:2\din 1 h \d+ min\sbased on age/);
 
   await page.clock.setSystemTime(toInstant(`${DATE}T16:00`));
   await expect(getCard(page)).toContainText(/Nap expected at15:2\dany time now/);
 
-  await getButton(page, /^Start sleep/).click();
+  await pressSleepTile(page, /^Start sleep/);
   await expect(getCard(page)).toContainText(/Next wake-up around16:4\dfrom 1 recent sleep/);
 });
 
@@ -84,9 +90,9 @@ test('a night logged on Home counts toward a plan, which stays after it ends', a
   await getButton(page, 'Back').click();
 
   await openTab(page, 'Home');
-  await getButton(page, /^Start sleep/).click();
+  await pressSleepTile(page, /^Start sleep/);
   await page.clock.setSystemTime(toInstant(`${DATE}T06:30`));
-  await getButton(page, /^Woke up/).click();
+  await pressSleepTile(page, /^Woke up/);
   await getButton(page, 'Skip').click();
   await openTraining(page);
   await getButton(page, 'End plan').click();
