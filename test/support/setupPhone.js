@@ -1,7 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { Dimensions, Image } from 'react-native';
 
 configure({ asyncUtilTimeout: 3000 });
+
+// The preset's window is 750 points wide with 200% text.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+// jest-expo mocks the native loader with a callback, and React Native expects a promise.
+Image.getSize = (_uri, onSize) => onSize(320, 240);
 
 jest.mock(
   'react-native-safe-area-context',

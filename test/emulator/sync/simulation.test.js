@@ -101,18 +101,24 @@ async function expectConvergence(simulation) {
   }
 }
 
+function reportProgress({ operations, savedOperationIds, faultCounts }) {
+  process.stdout.write(
+    `Converged after ${operations.length} operations, ${savedOperationIds.size} of them stored; ` +
+      `faults ${JSON.stringify(faultCounts)}\n`,
+  );
+}
+
 test(
   `three phones converge after ${OPERATION_COUNT} operations with faults`,
   async () => {
-    const { faultCounts, savedOperationIds } = await runSimulation({
+    const { faultCounts } = await runSimulation({
       seed: SEED,
       operationCount: OPERATION_COUNT,
-      onRoundEnd: (simulation) =>
-        waitUntil(() => expectConvergence(simulation), CONVERGENCE_TIMEOUT_MS),
+      async onRoundEnd(simulation) {
+        await waitUntil(() => expectConvergence(simulation), CONVERGENCE_TIMEOUT_MS);
+        reportProgress(simulation);
+      },
     });
-    process.stdout.write(
-      `Saved ${savedOperationIds.size}, faults ${JSON.stringify(faultCounts)}\n`,
-    );
     expect(Object.values(faultCounts)).not.toContain(0);
   },
   6 * HOUR_MS,

@@ -92,7 +92,7 @@ describe('plans', () => {
 
   test('a plan that has passed 90 nights says so', async () => {
     await renderTraining(createPlanRecords('2025-03-01', []));
-    expect(screen.getByText(/counts its first 90 nights/)).toBeOnTheScreen();
+    expect(screen.getByText(/counts only its first 90 nights/)).toBeOnTheScreen();
   });
 
   test('a family without an active child is asked for one', async () => {
