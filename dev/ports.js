@@ -1,7 +1,7 @@
 export const PROJECT_ID = 'demo-futaba';
 export const LOOPBACK_HOST = '127.0.0.1';
 export const DEV_BASE_PORT = 7100;
-export const TEST_BASE_PORT = 7200;
+const TEST_BASE_PORT = 7200;
 
 const PORT_NAMES = [
   'app',

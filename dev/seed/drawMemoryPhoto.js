@@ -87,8 +87,6 @@ const SCENES = {
   ] },
 };
 
-export const SCENE_NAMES = Object.keys(SCENES);
-
 function blendPixel(data, offset, color, opacity) {
   for (let channel = 0; channel < 3; channel += 1) {
     const value = (color >> (16 - 8 * channel)) & 0xff;

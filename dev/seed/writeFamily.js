@@ -19,7 +19,7 @@ export async function writeDocuments(familyId, collection, documents) {
 }
 
 /** Creates accounts whose uids equal their test account ids. */
-export function createAccounts(uids) {
+function createAccounts(uids) {
   return adminAuth.importUsers(
     uids.map((uid) => ({ uid, providerData: [{ providerId: 'google.com', uid }] })),
   );

@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 import { logError } from '../services/errorService';
 import { loadPhotoUri } from '../services/photos/photoFiles';
 import { createRetryTimer } from '../services/sync/retryTimer';
-import { useFamilyDataStore } from '../stores/familyDataStore';
+import { useIsOffline } from './useIsOffline';
 
 /**
  * Returns `{ uri, status }` for a photo document. `status` is 'loading', 'loaded', 'offline', or
  * 'waiting' while the author's upload has not reached the server.
  */
 export function usePhoto(photoId) {
-  const isOffline = useFamilyDataStore((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
   const [result, setResult] = useState(null);
 
   useEffect(() => {

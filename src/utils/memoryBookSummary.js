@@ -8,7 +8,7 @@ import { listWorkItems, sumMinutesByParent } from './workload';
  * Returns the last `field` measured from `firstDate` to `lastDate` as `{ value, change }`, or null.
  * `change` is since the last earlier measurement, or else the period's first, or else null.
  */
-export function summarizeMeasurement(growthEntries, field, firstDate, lastDate) {
+function summarizeMeasurement(growthEntries, field, firstDate, lastDate) {
   const entries = growthEntries
     .filter((entry) => entry[field] !== null && entry.date <= lastDate)
     .sort((a, b) => a.date.localeCompare(b.date) || a.updatedAt - b.updatedAt);

@@ -4,8 +4,8 @@ import { MINUTE_MS } from '../constants/time';
 // Each function returns the key of a message under `form.`, or null. A value that is already
 // saved is not "in the future": another phone's clock or time zone may be ahead.
 
-export const EARLIEST_DATE = '2000-01-02';
-export const EARLIEST_INSTANT = Date.parse(EARLIEST_DATE);
+const EARLIEST_DATE = '2000-01-02';
+const EARLIEST_INSTANT = Date.parse(EARLIEST_DATE);
 
 /** Forms know the time to the minute, and pickers keep the seconds of their value. */
 const FUTURE_TOLERANCE_MS = 2 * MINUTE_MS;

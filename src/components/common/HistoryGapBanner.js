@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useFamilyDataStore } from '../../stores/familyDataStore';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import Banner from './Banner';
 
 /** Says that part of the shown range has not reached this phone. */
 export default function HistoryGapBanner() {
   const { t } = useTranslation();
-  const isOffline = useFamilyDataStore((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
 
   return (
     <Banner

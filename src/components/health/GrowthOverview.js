@@ -8,9 +8,9 @@ import { getChartMonths, listMeasurements } from '../../utils/growth';
 import { layOutGrowthChart } from '../../utils/growthChart';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import RadioChips from '../common/RadioChips';
 import HealthChart from './HealthChart';
 import MetricCard from './MetricCard';
-import RadioChips from './RadioChips';
 
 const CHART_HEIGHT = 230;
 

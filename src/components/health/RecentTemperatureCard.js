@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ILLNESS_CHART_DAYS } from '../../constants/health';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
 import { getEpisodeDates, groupIntoEpisodes, listTemperatures } from '../../utils/illness';
-import RadioChips from './RadioChips';
+import RadioChips from '../common/RadioChips';
 import TemperatureCard from './TemperatureCard';
 
 /** The last days' temperatures. It opens on the closest range that holds the latest episode. */

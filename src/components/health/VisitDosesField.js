@@ -9,8 +9,8 @@ import { listGivenDoses } from '../../utils/vaccineSeries';
 import { findAlternativePair, findDoseConflict, listVisitOptions } from '../../utils/vaccineVisits';
 import Button from '../common/Button';
 import CheckboxRow from '../common/CheckboxRow';
+import RadioChips from '../common/RadioChips';
 import Field from '../forms/Field';
-import RadioChips from './RadioChips';
 
 /**
  * The checklist of a visit. The form's `doses` are `{ vaccineCode, doseNo }`, given on its `date`.

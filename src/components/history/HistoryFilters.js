@@ -7,7 +7,7 @@ import { useMembers, useParentLookup } from '../../hooks/useFamily';
 import { getDateRange } from '../../utils/dates';
 import { toggleListItem } from '../../utils/textLists';
 import Chip from '../common/Chip';
-import ChipRow from '../common/ChipRow';
+import RadioChips from '../common/RadioChips';
 
 /** No selected type means every type, and a null `loggerId` means both parents. */
 export const NO_FILTERS = { types: [], loggerId: null };
@@ -68,17 +68,15 @@ function ParentFilter({ childId, date, loggerId, onChange }) {
   }
 
   return (
-    <ChipRow role="radiogroup" aria-label={t('history.parentFilter')}>
-      {[null, ...uids].map((uid) => (
-        <Chip
-          key={uid ?? 'everyone'}
-          role="radio"
-          label={uid ? getParent(uid).name : t('history.allParents')}
-          isSelected={uid === loggerId}
-          onPress={() => onChange(uid)}
-        />
-      ))}
-    </ChipRow>
+    <RadioChips
+      label={t('history.parentFilter')}
+      options={[
+        { value: null, label: t('history.allParents') },
+        ...uids.map((uid) => ({ value: uid, label: getParent(uid).name })),
+      ]}
+      value={loggerId}
+      onChange={onChange}
+    />
   );
 }
 

@@ -4,8 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { LANGUAGES } from '../../i18n';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import AppText from '../common/AppText';
-import Chip from '../common/Chip';
-import ChipRow from '../common/ChipRow';
+import RadioChips from '../common/RadioChips';
 import SettingsGroup from './SettingsGroup';
 
 function PreferenceChoice({ name, values }) {
@@ -16,17 +15,12 @@ function PreferenceChoice({ name, values }) {
   return (
     <View style={styles.row}>
       <AppText weight="semibold">{label}</AppText>
-      <ChipRow role="radiogroup" aria-label={label}>
-        {values.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={t(`settings.${name}.${value}`)}
-            isSelected={value === selectedValue}
-            onPress={() => usePreferencesStore.setState({ [name]: value })}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips
+        label={label}
+        options={values.map((value) => ({ value, label: t(`settings.${name}.${value}`) }))}
+        value={selectedValue}
+        onChange={(value) => usePreferencesStore.setState({ [name]: value })}
+      />
     </View>
   );
 }

@@ -11,12 +11,11 @@ import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import Chip from '../common/Chip';
-import ChipRow from '../common/ChipRow';
+import OfflineBanner from '../common/OfflineBanner';
+import RadioChips from '../common/RadioChips';
 import Field from '../forms/Field';
 import ImportCounts from './ImportCounts';
 import ImportNotices from './ImportNotices';
-import OfflineBanner from './OfflineBanner';
 
 /** `state` is the preview step of `useImportFlow`, with at least one record. */
 export default function ImportPreview({ state, onImport, onCancel }) {
@@ -65,17 +64,12 @@ export default function ImportPreview({ state, onImport, onCancel }) {
         )}
       </Card>
       <Field label={t('import.child')}>
-        <ChipRow role="radiogroup" aria-label={t('import.child')}>
-          {children.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              isSelected={id === childId}
-              onPress={() => setChildId(id)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          label={t('import.child')}
+          options={children.map(({ id, name }) => ({ value: id, label: name }))}
+          value={childId}
+          onChange={setChildId}
+        />
       </Field>
       <ImportNotices preview={preview} child={child} />
       <OfflineBanner message={t('import.offline')} />

@@ -6,6 +6,7 @@ import BrandMark from '../../components/common/BrandMark';
 import Button from '../../components/common/Button';
 import Gradient from '../../components/common/Gradient';
 import { SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTheme } from '../../hooks/useTheme';
 import { requestSignOut, signOut } from '../../services/authService';
 import { selectUnsentCount } from '../../stores/familyDataSelectors';
@@ -17,7 +18,7 @@ export default function LoadingScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { status, isNetworkConnected } = useSessionStore();
-  const isServerUnreachable = useFamilyDataStore((state) => state.connection === 'offline');
+  const isServerUnreachable = useIsOffline();
   const hasUnsentRecords = useFamilyDataStore(selectUnsentCount) > 0;
   const isOffline = !isNetworkConnected || isServerUnreachable;
 

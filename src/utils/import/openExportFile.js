@@ -4,7 +4,7 @@ import { ImportError } from './ImportError';
 import { readPiyoLogRows } from './piyolog/readPiyoLogRows';
 import { isPiyoLogTitle } from './piyolog/splitDays';
 
-export const MAX_IMPORT_MEGABYTES = 10;
+const MAX_IMPORT_MEGABYTES = 10;
 
 const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BalanceReport from '../../../components/balance/BalanceReport';
-import OfflineNotice from '../../../components/balance/OfflineNotice';
 import PeriodSelector from '../../../components/balance/PeriodSelector';
 import Banner from '../../../components/common/Banner';
+import OfflineBanner from '../../../components/common/OfflineBanner';
 import Screen from '../../../components/common/Screen';
 import ScreenHeader from '../../../components/common/ScreenHeader';
 import UnreadThankYouBanner from '../../../components/thanks/UnreadThankYouBanner';
@@ -44,7 +44,7 @@ function BalanceContent({ navigation, period, onPeriodChange }) {
     <Screen header={header}>
       <UnreadThankYouBanner />
       {partner ? (
-        <OfflineNotice message={t('balance.offline', { name: partner.displayName })} />
+        <OfflineBanner message={t('balance.offline', { name: partner.displayName })} />
       ) : (
         <Banner
           icon="account-plus-outline"

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { POINTS_BY_REASON } from '../../../../functions/src/domain/points';
-import OfflineNotice from '../../../components/balance/OfflineNotice';
 import AppText from '../../../components/common/AppText';
 import EmptyState from '../../../components/common/EmptyState';
+import OfflineBanner from '../../../components/common/OfflineBanner';
 import PagedListFooter from '../../../components/common/PagedListFooter';
 import Screen from '../../../components/common/Screen';
 import ScreenHeader from '../../../components/common/ScreenHeader';
@@ -29,7 +29,7 @@ export default function PointsScreen() {
 
   return (
     <Screen header={<ScreenHeader hasBackButton title={t('points.title')} />} list={list}>
-      <OfflineNotice message={t('points.offline')} />
+      <OfflineBanner message={t('points.offline')} />
       <View style={styles.balances}>
         {members.map((member) => (
           <PointBalanceCard key={member.id} member={member} />

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_LENGTHS } from '../../../../functions/src/domain/limits';
+import DisplayNameField from '../../../components/family/DisplayNameField';
 import FormSheet from '../../../components/forms/FormSheet';
-import TextField from '../../../components/forms/TextField';
 import ColourField from '../../../components/settings/ColourField';
 import { useMembers } from '../../../hooks/useFamily';
 import { updateProfile } from '../../../services/accountService';
@@ -21,15 +20,7 @@ export default function ProfileSheet() {
       title={t('settings.profile.title')}
       onSubmit={(values) => updateProfile(user, values)}
     >
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('onboarding.displayName')}
-        hint={t('onboarding.displayNameHint')}
-        maxLength={MAX_LENGTHS.name}
-        isRequired
-        autoCapitalize="words"
-      />
+      <DisplayNameField control={form.control} />
       <ColourField control={form.control} name="colour" />
     </FormSheet>
   );

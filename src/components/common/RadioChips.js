@@ -1,5 +1,5 @@
-import Chip from '../common/Chip';
-import ChipRow from '../common/ChipRow';
+import Chip from './Chip';
+import ChipRow from './ChipRow';
 
 /** A single choice outside a form field. `options` are `{ value, label }`. */
 export default function RadioChips({ label, options, value, onChange, style }) {

@@ -1,8 +1,8 @@
-import { useFamilyDataStore } from '../../stores/familyDataStore';
-import Banner from '../common/Banner';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import Banner from './Banner';
 
 /** Shows `message` while the server is out of reach. */
 export default function OfflineBanner({ message }) {
-  const isOffline = useFamilyDataStore((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
   return isOffline ? <Banner tone="warning" icon="cloud-off-outline" message={message} /> : null;
 }
