@@ -6,13 +6,15 @@ const POLL_INTERVAL_MS = 50;
 export async function waitUntil(assertion, timeoutMs = 30_000) {
   const deadline = performance.now() + timeoutMs;
   for (;;) {
+    const startTime = performance.now();
     try {
       return await assertion();
     } catch (error) {
       if (performance.now() > deadline) {
         throw error;
       }
-      await sleep(POLL_INTERVAL_MS);
+      // A slow assertion would otherwise take the processor from the work that it waits for.
+      await sleep(Math.max(POLL_INTERVAL_MS, performance.now() - startTime));
     }
   }
 }

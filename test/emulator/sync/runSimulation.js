@@ -3,6 +3,7 @@ import { createRandom } from '../../../dev/seed/random';
 import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import { seedTestFamily } from '../../support/seedTestFamily';
 import { waitUntil } from '../../support/waitUntil';
+import { countDroppedEvents, redeliverEvents } from './droppedEvents';
 import { startPhone } from './simulatedPhone';
 import { FAULTS, USER_ACTIONS } from './simulationSteps';
 
@@ -52,7 +53,14 @@ export async function runSimulation({ seed, operationCount, onRoundEnd }) {
     ].map((options) => startPhone({ ...options, familyId: family.id, onOperationSaved })),
   );
   const faultCounts = Object.fromEntries(Object.keys(FAULTS).map((name) => [name, 0]));
-  const simulation = { family, phones, operations: [], savedOperationIds, faultCounts };
+  const simulation = {
+    family,
+    phones,
+    operations: [],
+    savedOperationIds,
+    faultCounts,
+    redeliveredRoundCount: 0,
+  };
   let stepIndex = 0;
 
   async function runStep() {
@@ -73,17 +81,25 @@ export async function runSimulation({ seed, operationCount, onRoundEnd }) {
     await sleep(STEP_INTERVAL_MS);
   }
 
+  async function runRound() {
+    const firstIndex = simulation.operations.length;
+    const endIndex = Math.min(operationCount, firstIndex + ROUND_OPERATION_COUNT);
+    const previousDropCount = countDroppedEvents();
+    while (simulation.operations.length < endIndex) {
+      await runStep();
+    }
+    await recoverAll(phones);
+    if (countDroppedEvents() > previousDropCount) {
+      simulation.redeliveredRoundCount += 1;
+      const operations = simulation.operations.slice(firstIndex);
+      await redeliverEvents({ familyId: family.id, phones, operations });
+    }
+  }
+
   try {
     await recoverAll(phones);
     while (simulation.operations.length < operationCount) {
-      const roundEnd = Math.min(
-        operationCount,
-        simulation.operations.length + ROUND_OPERATION_COUNT,
-      );
-      while (simulation.operations.length < roundEnd) {
-        await runStep();
-      }
-      await recoverAll(phones);
+      await runRound();
       await onRoundEnd(simulation);
     }
   } finally {

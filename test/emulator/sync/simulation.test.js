@@ -101,10 +101,10 @@ async function expectConvergence(simulation) {
   }
 }
 
-function reportProgress({ operations, savedOperationIds, faultCounts }) {
+function reportProgress({ operations, savedOperationIds, faultCounts, redeliveredRoundCount }) {
   process.stdout.write(
     `Converged after ${operations.length} operations, ${savedOperationIds.size} of them stored; ` +
-      `faults ${JSON.stringify(faultCounts)}\n`,
+      `${redeliveredRoundCount} rounds redelivered; faults ${JSON.stringify(faultCounts)}\n`,
   );
 }
 
