@@ -72,7 +72,7 @@ function ParentFilter({ childId, date, loggerId, onChange }) {
       label={t('history.parentFilter')}
       options={[
         { value: null, label: t('history.allParents') },
-        ...uids.map((uid) => ({ value: uid, label: getParent(uid).name })),
+        ...[...uids].map((uid) => ({ value: uid, label: getParent(uid).name })),
       ]}
       value={loggerId}
       onChange={onChange}
