@@ -1,6 +1,7 @@
 import { OAuthProvider, onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
 import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
+import pLimit from 'p-limit';
 import { getDeletionScope } from '../../../functions/src/domain/deletion';
 import { revokeAppleCode } from './appleRevocation';
 import { createFirestoreReader } from './firestoreReader';
@@ -13,9 +14,14 @@ export function createFirebaseBackend({ auth, firestore, functions }) {
     return result.data;
   }
 
-  async function resetConnection() {
-    await disableNetwork(firestore);
-    await enableNetwork(firestore);
+  // Enabling an enabled network starts a second write stream, which stops the SDK until a restart.
+  const runExclusively = pLimit(1);
+
+  function resetConnection() {
+    return runExclusively(async () => {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { readServerDocuments } from '../../../dev/seed/admin';
-import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import { selectRecords } from '../../../src/stores/familyDataSelectors';
 import { getTimeField } from '../../../src/utils/partitions';
 import { waitUntil } from '../../support/waitUntil';
@@ -7,6 +7,7 @@ import { CONVERGENCE_TIMEOUT_MS, runSimulation } from './runSimulation';
 
 const OPERATION_COUNT = Number(process.env.FUTABA_SIMULATION_OPERATIONS ?? 200);
 const SEED = Number(process.env.FUTABA_SIMULATION_SEED ?? 1);
+const MAX_OPERATION_MS = 2 * SECOND_MS;
 const COLLECTIONS = ['children', 'careEvents', 'choreLogs', 'pointEntries', 'pointBalances'];
 const CONFLICT_FREE_FIELDS = ['note', 'medicineName'];
 
@@ -121,5 +122,5 @@ test(
     });
     expect(Object.values(faultCounts)).not.toContain(0);
   },
-  6 * HOUR_MS,
+  2 * CONVERGENCE_TIMEOUT_MS + OPERATION_COUNT * MAX_OPERATION_MS,
 );
