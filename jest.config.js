@@ -14,6 +14,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const common = {
+  // A global is slow to look up in Jest's sandbox, and Firestore compares each key through Math.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

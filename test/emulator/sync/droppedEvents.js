@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { PROJECT_ID } from '../../../dev/ports';
-import { LOG_COLLECTIONS } from '../../../functions/src/domain/points';
 
 // When a listener's socket closes during a commit, the Firestore emulator stores the write, throws,
 // and delivers it to no trigger and no later listener. Firestore itself delivers at least once.
@@ -12,16 +11,13 @@ export function countDroppedEvents() {
   return readFileSync(EMULATOR_LOG_PATH, 'utf8').split('StreamTransportClosedException').length - 1;
 }
 
-/** Runs the point trigger's work for each log of `operations`, and restarts the listeners. */
-export async function redeliverEvents({ familyId, phones, operations }) {
+/** Runs the point trigger's work for each `{ collection, id }` of `logs`. */
+export async function redeliverEvents(familyId, logs) {
   // The functions' Admin SDK reads the project id when its module loads.
   process.env.GCLOUD_PROJECT = PROJECT_ID;
   const { reconcileLogPoints } = require('../../../functions/src/points/reconcileLogPoints');
 
-  for (const { collection, documentId } of operations) {
-    if (LOG_COLLECTIONS.includes(collection)) {
-      await reconcileLogPoints({ familyId, collection, logId: documentId });
-    }
+  for (const { collection, id } of logs) {
+    await reconcileLogPoints({ familyId, collection, logId: id });
   }
-  await Promise.all(phones.map((phone) => phone.restart()));
 }
