@@ -2,6 +2,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import * as firestoreSdk from 'firebase/firestore';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createFirebaseBackend } from '../../src/services/firebase/firebaseBackend';
+import { getSyncEngine } from '../../src/services/session/familySession';
 import { useFamilyDataStore } from '../../src/stores/familyDataStore';
 import { connectToEmulators } from '../emulatorClient';
 import { createTestCredential } from '../signIn/testAccounts';
@@ -26,5 +27,6 @@ export function exposeForInspection(services) {
     connectBareClient,
     navigation: navigationRef,
     familyDataStore: useFamilyDataStore,
+    getSyncEngine,
   };
 }
