@@ -39,6 +39,8 @@ export function createDocumentCache({ storage, onChange, onStorageError }) {
   const loadedPartitions = new Map();
   /** Partition key to a Map of the documents that storage does not have yet. */
   let unsavedDocuments = new Map();
+  /** The former `unsavedDocuments` that are being written. */
+  let savingDocuments = new Map();
   let metadata = null;
   let savedMetadata = null;
 
@@ -78,23 +80,24 @@ export function createDocumentCache({ storage, onChange, onStorageError }) {
   }
 
   async function writeUnsaved() {
-    const batch = unsavedDocuments;
-    const batchMetadata = metadata;
+    savingDocuments = unsavedDocuments;
+    const savingMetadata = metadata;
     unsavedDocuments = new Map();
     try {
-      for (const key of batch.keys()) {
-        await partitionStorage.writePartition(key, await readPartition(key, batch));
-        batch.delete(key);
+      for (const key of savingDocuments.keys()) {
+        await partitionStorage.writePartition(key, await readPartition(key, savingDocuments));
+        savingDocuments.delete(key);
       }
-      if (batchMetadata !== savedMetadata) {
-        await partitionStorage.writeMetadata(batchMetadata);
-        savedMetadata = batchMetadata;
+      if (savingMetadata !== savedMetadata) {
+        await partitionStorage.writeMetadata(savingMetadata);
+        savedMetadata = savingMetadata;
       }
       return true;
     } catch (error) {
-      batch.forEach((documents, key) =>
+      savingDocuments.forEach((documents, key) =>
         documents.forEach((document) => putIfNewer(getUnsavedDocuments(key), document)),
       );
+      savingDocuments.clear();
       onStorageError(error);
       return false;
     }
@@ -115,6 +118,7 @@ export function createDocumentCache({ storage, onChange, onStorageError }) {
     listPartitionKeys(collection) {
       const keys = new Set([
         ...partitionStorage.listPartitionKeys(),
+        ...savingDocuments.keys(),
         ...unsavedDocuments.keys(),
         ...loadedPartitions.keys(),
       ]);

@@ -1,3 +1,4 @@
+import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import { BACKFILL_PAGE_SIZE, CURSOR_OVERLAP_MS } from '../../../constants/sync';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { advanceTime, buildDiaper, NOW, startEngine, startServer } from './startEngine';
@@ -23,6 +24,23 @@ test('the backfill loses no record among pages that share one time', async () =>
     records: { length: count },
     isComplete: true,
   });
+});
+
+test('a read includes the months that are still being written to storage', async () => {
+  const server = startServer([buildDiaper(400)]);
+  const storage = createMemoryStorage();
+  const { multiSet } = storage;
+  storage.multiSet = async (entries) => {
+    if (entries.some(([key]) => key.includes('careEvents/2024-05'))) {
+      await new Promise((resolve) => setTimeout(resolve, SECOND_MS));
+    }
+    return multiSet(entries);
+  };
+  const phone = await startEngine(server, { storage });
+
+  const [result] = await Promise.all([readAllEvents(phone), advanceTime(SECOND_MS)]);
+
+  expect(result).toMatchObject({ records: { length: 1 }, isComplete: true });
 });
 
 test('an interrupted backfill resumes after its last stored page', async () => {
