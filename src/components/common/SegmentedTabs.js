@@ -24,7 +24,12 @@ export default function SegmentedTabs({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.tab, colorStyle]}
           >
-            <AppText weight="semibold" color={isSelected ? 'primary' : 'textMuted'} isCentered>
+            <AppText
+              weight="semibold"
+              color={isSelected ? 'primary' : 'textMuted'}
+              maxFontSizeMultiplier={1.5}
+              isCentered
+            >
               {option.label}
             </AppText>
           </Touchable>
