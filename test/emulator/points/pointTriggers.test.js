@@ -32,7 +32,7 @@ async function openFamily() {
   openClients.push(client);
   await engine.loadRange('careEvents', { from: toTokyoInstant('00:00'), to: Date.now() });
   engine.setNetworkConnected(true);
-  await waitUntil(() => expect(getState().isReady).toBe(true));
+  await waitUntil(() => expect(client.isListening()).toBe(true));
 
   return {
     family,
