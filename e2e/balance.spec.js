@@ -4,7 +4,15 @@ import { buildChoreLog, buildReward } from '../test/support/balanceFactories';
 import { buildCareEvent } from '../test/support/factories';
 import { waitUntilPointsEqual } from '../test/support/pointAssertions';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, getTimelineRows, getToast, openTab, setOffline } from './support/actions';
+import {
+  getButton,
+  getTimelineRows,
+  getToast,
+  openTab,
+  pressToastAction,
+  restartApp,
+  setOffline,
+} from './support/actions';
 import { expect, test, waitUntilSynced } from './support/fixtures';
 
 /** The night bonus depends on the hour, so every phone's clock starts at a fixed time. */
@@ -53,7 +61,7 @@ test('acceptance 4: Undo removes the event and its points', async ({ openHome })
   await page.clock.runFor(1000);
   await expect(getToast(page)).toContainText('Diaper logged +10 pt');
   await waitUntilPointsEqual(family, [10, 0]);
-  await getButton(page, 'Undo').click();
+  await pressToastAction(page, 'Undo');
   await page.clock.resume();
 
   await expect(getTimelineRows(page)).toHaveCount(0);
@@ -173,7 +181,7 @@ test('the handover summarizes the care, and its thank-you arrives live', async (
 
   await getButton(card, 'Dismiss handover').click();
   await expect(card).toBeHidden();
-  await mio.reload();
+  await restartApp(mio);
   await expect(getTimelineRows(mio)).toHaveCount(2);
   await expect(card).toBeHidden();
 });

@@ -1,7 +1,13 @@
 import { readServerDocuments } from '../dev/seed/admin';
 import { MINUTE_MS } from '../src/constants/time';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, getTimelineRows, setOffline } from './support/actions';
+import {
+  getButton,
+  getTimelineRows,
+  pressToastAction,
+  restartApp,
+  setOffline,
+} from './support/actions';
 import { expect, test, waitUntilSynced } from './support/fixtures';
 
 /** Midday keeps every record of a test on one day. */
@@ -28,7 +34,7 @@ test('the nursing timer survives a restart, and the partner sees the last side',
   await getButton(mio, 'Start right').click();
   await waitUntilSynced(mio);
   await mio.clock.fastForward(6 * MINUTE_MS);
-  await mio.reload();
+  await restartApp(mio);
   await getButton(mio, 'Nursing timer, Right side').click();
   await getButton(mio, 'Finish').click();
 
@@ -45,7 +51,7 @@ test('the server accepts pumping, potty and a note, and a pin survives a restart
 
   await selectMoreCare(page, 'Pin Pumping to Home');
   await getButton(page, 'Log potty').click();
-  await getButton(page, 'Edit').click();
+  await pressToastAction(page, 'Edit');
   await page.getByRole('radio', { name: 'Pee', exact: true }).click();
   await getButton(page, 'Save').click();
   await selectMoreCare(page, 'Write a note');
@@ -53,9 +59,9 @@ test('the server accepts pumping, potty and a note, and a pin survives a restart
   await getButton(page, 'Save').click();
   await waitUntilSynced(page);
 
-  await page.reload();
+  await restartApp(page);
   await getButton(page, 'Log pumping').click();
-  await getButton(page, 'Edit').click();
+  await pressToastAction(page, 'Edit');
   await getButton(page, '90 ml').click();
   await getButton(page, 'Save').click();
   await expect(getTimelineRows(page).filter({ hasText: '90 ml' })).toBeVisible();

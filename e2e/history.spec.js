@@ -2,7 +2,7 @@ import { readServerDocuments } from '../dev/seed/admin';
 import { HOUR_MS } from '../src/constants/time';
 import { buildCareEvent } from '../test/support/factories';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, getTimelineRows, openTab, pickDate } from './support/actions';
+import { getButton, getTimelineRows, openTab, pickDate, pressToastAction } from './support/actions';
 import { expect, test, waitUntilSynced } from './support/fixtures';
 
 const toTokyoInstant = (localTime) => Date.parse(`${localTime}+09:00`);
@@ -85,7 +85,7 @@ test('Foods tried finds a first date months ago, and a recent food is a chip', a
   const page = await openHome(family.mioId, { now: NOW });
 
   await page.getByRole('button', { name: /^Log food/ }).click();
-  await getButton(page, 'Edit').click();
+  await pressToastAction(page, 'Edit');
   await getButton(page, 'Pumpkin').click();
   await getButton(page, 'Save').click();
   await openMoreLink(page, 'Foods tried');

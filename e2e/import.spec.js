@@ -8,7 +8,7 @@ import {
   getFixturePath,
 } from '../test/support/exportFiles';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, getTimelineRows, openRoute } from './support/actions';
+import { getButton, getTimelineRows, openRoute, restartApp } from './support/actions';
 import { expect, test, waitUntilSynced } from './support/fixtures';
 import { createTextFile, pickFiles } from './support/importActions';
 
@@ -93,7 +93,7 @@ test('an import that lost its connection is finished after a restart', async ({ 
     await getButton(page, 'Import 450 records').click();
     await expect(page.getByText('The import didn’t finish')).toBeVisible(SERVER_TIMEOUT);
 
-    await page.reload();
+    await restartApp(page);
     await waitUntilSynced(page);
     await openRoute(page, 'Import');
     await expect(page.getByTestId('import-row')).toContainText(/400 records.*Unfinished/s);

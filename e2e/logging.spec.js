@@ -6,6 +6,7 @@ import {
   getButton,
   getTimelineRows,
   pickDate,
+  pressToastAction,
   restartOffline,
   setOffline,
 } from './support/actions';
@@ -34,7 +35,7 @@ test('Undo removes the event from both phones', async ({ openHome }) => {
   const [mio, ken] = [await openHome(family.mioId), await openHome(family.kenId)];
 
   await pressTile(mio, 'Log bottle');
-  await getButton(mio, 'Undo').click();
+  await pressToastAction(mio, 'Undo');
   await waitUntilSynced(mio);
 
   await expect(getTimelineRows(mio)).toHaveCount(0);
@@ -47,7 +48,7 @@ test('acceptance 7: an allergen must be acknowledged before saving', async ({ op
   const page = await openHome(family.mioId);
 
   await pressTile(page, 'Log food');
-  await getButton(page, 'Edit').click();
+  await pressToastAction(page, 'Edit');
   await page.getByLabel('Foods', { exact: true }).fill('Egg porridge');
 
   await expect(page.getByRole('alert')).toContainText('Egg is on Hana’s allergy list');

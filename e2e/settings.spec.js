@@ -9,7 +9,14 @@ import {
 } from '../test/support/deletionSupport';
 import { createAccountId, createFamilyIdentity } from '../test/support/factories';
 import { seedTestFamily } from '../test/support/seedTestFamily';
-import { getButton, joinFamily, getTimelineRows, openTab, setOffline } from './support/actions';
+import {
+  getButton,
+  getTimelineRows,
+  joinFamily,
+  openTab,
+  restartApp,
+  setOffline,
+} from './support/actions';
 import { expect, signIn, test, waitUntilSynced } from './support/fixtures';
 
 const DELETE_LABEL = 'Delete account and data';
@@ -83,7 +90,7 @@ test('the language survives a restart', async ({ openHome }) => {
   await openSettings(page);
   await page.getByRole('radio', { name: '日本語' }).click();
   await expect.poll(() => findStoredKeys(page, '"language":"ja"')).toHaveLength(1);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByRole('tab', { name: 'ホーム' })).toBeVisible();
 });
 
@@ -175,7 +182,7 @@ test('the last member’s leaving is interrupted, and finishes after a restart',
   expect(await readAdminDocument(`families/${family.id}`)).toMatchObject({ isDeleting: true });
 
   await page.unrouteAll();
-  await page.reload();
+  await restartApp(page);
 
   await expect(getHeading(page, 'Set up your family')).toBeVisible(DELETION_TIMEOUT);
   expect(await findPathsContaining(family.id, [family.id])).toEqual([]);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 const DOUBLE_PRESS_WINDOW_MS = 450;
+const TOAST_ANIMATION_MS = 600;
 
 /** A string must equal the button's whole name. */
 export function getButton(scope, name) {
@@ -13,6 +14,20 @@ export function getTimelineRows(page) {
 
 export function getToast(page) {
   return page.getByRole('status');
+}
+
+/** Waits for the toast to slide in, because a press on a moving button misses it. */
+export async function pressToastAction(page, name) {
+  const button = getButton(getToast(page), name);
+  await button.waitFor();
+  await page.waitForTimeout(TOAST_ANIMATION_MS);
+  await button.click();
+}
+
+/** An IndexedDB read waits for earlier writes, which a reload would abort. */
+export async function restartApp(page) {
+  await page.evaluate(() => window.futaba.services.storage.getAllKeys());
+  await page.reload();
 }
 
 export async function openTab(page, name) {
@@ -54,7 +69,7 @@ export async function restartOffline(page) {
   await page.context().route(isServerUrl, (route) => route.abort());
   // The browser must be online to load the bundle, which a phone has installed.
   await page.context().setOffline(false);
-  await page.reload();
+  await restartApp(page);
   await page.getByRole('tablist').waitFor();
   await setOffline(page, true);
   return async function reconnect() {
