@@ -5,6 +5,7 @@ import { createFirebaseBackend } from '../../src/services/firebase/firebaseBacke
 import { getSyncEngine } from '../../src/services/session/familySession';
 import { useFamilyDataStore } from '../../src/stores/familyDataStore';
 import { connectToEmulators } from '../emulatorClient';
+import { createListenerMonitor } from '../listenerMonitor';
 import { createTestCredential } from '../signIn/testAccounts';
 
 /** Returns a signed-in Firestore handle without the sync engine, as a benchmark's baseline. */
@@ -21,6 +22,10 @@ async function connectBareClient(accountId) {
 
 /** Puts `window.futaba` in reach of the console, end-to-end tests, screenshots and benchmarks. */
 export function exposeForInspection(services) {
+  const { isListening, wrapRemote } = createListenerMonitor();
+  const { createRemote } = services.backend;
+  services.backend.createRemote = (familyId) => wrapRemote(createRemote(familyId));
+
   window.futaba = {
     services,
     firestoreSdk,
@@ -28,5 +33,6 @@ export function exposeForInspection(services) {
     navigation: navigationRef,
     familyDataStore: useFamilyDataStore,
     getSyncEngine,
+    isListening,
   };
 }

@@ -11,11 +11,13 @@ export async function signIn(page, accountId) {
   await page.keyboard.press('Enter');
 }
 
-/** Waits until the family is open, the server is reached and the queue is empty. */
+/** Waits until the family is open, its listeners have reached the server and the queue is empty. */
 export async function waitUntilSynced(page) {
   await page.waitForFunction(() => {
     const state = window.futaba?.familyDataStore.getState();
-    return state?.isReady && state.connection === 'online' && state.operations.length === 0;
+    const isSynced =
+      state?.isReady && state.connection === 'online' && state.operations.length === 0;
+    return isSynced && window.futaba.isListening();
   });
 }
 

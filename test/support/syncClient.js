@@ -1,22 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createListenerMonitor } from '../../dev/listenerMonitor';
 import { createStorageFiles } from '../../dev/storageFiles';
 import { createScopedStorage } from '../../src/services/sync/scopedStorage';
-import { LISTENED_COLLECTIONS } from '../../src/services/sync/syncedCollections';
 import { createSyncEngine } from '../../src/services/sync/syncEngine';
 import { createFamilyDataStore } from '../../src/stores/familyDataStore';
 import { createClient } from './emulatorClients';
 import { createMemoryStorage } from './memoryStorage';
-
-function observeListeners(remote, onResult) {
-  function subscribeToChanges(collection, from, onChanges, onError) {
-    const handleChanges = (changes) => {
-      onResult(collection);
-      onChanges(changes);
-    };
-    return remote.subscribeToChanges(collection, from, handleChanges, onError);
-  }
-  return { ...remote, subscribeToChanges };
-}
 
 /** Opens the real sync engine on the emulators. The caller sets the network state. */
 export async function openSyncClient({
@@ -29,10 +18,8 @@ export async function openSyncClient({
 }) {
   const client = await createClient(accountId, { ports });
   const store = createFamilyDataStore();
-  const listenedCollections = new Set();
-  const remote = observeListeners(client.backend.createRemote(familyId), (collection) =>
-    listenedCollections.add(collection),
-  );
+  const listenerMonitor = createListenerMonitor();
+  const remote = listenerMonitor.wrapRemote(client.backend.createRemote(familyId));
   const engine = createSyncEngine({
     familyId,
     remote: wrapRemote(remote),
@@ -47,9 +34,7 @@ export async function openSyncClient({
   return {
     engine,
     getState: store.getState,
-
-    /** The emulator can miss a write that is committed while it adds a listener. */
-    isListening: () => listenedCollections.size === LISTENED_COLLECTIONS.length,
+    isListening: listenerMonitor.isListening,
 
     isSynced() {
       const { isReady, connection, operations, historyStarts, incompleteKeys } = store.getState();
