@@ -1,4 +1,4 @@
-import { firestore, getFamilyRef } from '../common/firestore.js';
+import { firestore, getFamilyRef, toDocument } from '../common/firestore.js';
 import { listMissingEntries, listUserIds } from '../domain/ledger.js';
 import {
   appendEntries,
@@ -6,8 +6,6 @@ import {
   LEDGER_TRANSACTION_OPTIONS,
   readWritableUserIds,
 } from './ledgerStore.js';
-
-const toDocument = (snapshot) => ({ id: snapshot.id, ...snapshot.data() });
 
 async function readMissingEntries(transaction, { familyId, collection, logId }) {
   const log = await transaction.get(getFamilyRef(familyId).collection(collection).doc(logId));

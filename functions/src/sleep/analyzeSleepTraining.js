@@ -1,16 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { assertArgument, assertDocumentId } from '../common/arguments.js';
 import { createRefusal, defineCallable } from '../common/callable.js';
-import { firestore, getFamilyRef, getSyncFields } from '../common/firestore.js';
+import { firestore, getFamilyRef, getSyncFields, toDocument } from '../common/firestore.js';
 import { readFamilyAsMember } from '../common/membership.js';
 import { MIN_ANALYSIS_NIGHT_COUNT, summarizeNights } from '../domain/sleepAnalysis.js';
 import { ANALYSIS_LANGUAGES, formatSummaryText } from '../domain/sleepAnalysisText.js';
 import { getPlanQueryRange, listTrainingNights } from '../domain/trainingNights.js';
-
-function toDocument(snapshot) {
-  const { syncedAt: _syncedAt, ...fields } = snapshot.data();
-  return { id: snapshot.id, ...fields };
-}
 
 async function readNights(transaction, { uid, familyId, planId }) {
   await readFamilyAsMember(transaction, familyId, uid);

@@ -71,9 +71,9 @@ function sendChange(reference, operation) {
 /** Returns a function that sends an operation and resolves to the server's resulting document. */
 export function createFirestoreWriter({ firestore, callFunction, familyId }) {
   return function sendOperation(operation) {
-    const { kind, collection, documentId, fields } = operation;
+    const { kind, collection, documentId, fields, updatedAt } = operation;
     if (kind === 'stopSleep') {
-      return callFunction('stopSleep', { familyId, eventId: documentId, ...fields });
+      return callFunction('stopSleep', { familyId, eventId: documentId, updatedAt, ...fields });
     }
     const reference = getDocumentRef(firestore, familyId, collection, documentId);
     return kind === 'create' ? sendCreate(reference, operation) : sendChange(reference, operation);

@@ -62,6 +62,12 @@ test('a replayed stop writes nothing', async () => {
   expect(await stopAs(family.kenId)).toEqual(first);
 });
 
+test('an updatedAt in the future counts as the current time', async () => {
+  const { family, stopAs } = await seedSleep();
+  const result = await stopAs(family.kenId, { updatedAt: Number.MAX_SAFE_INTEGER });
+  expect(result.updatedAt).toBeLessThanOrEqual(Date.now());
+});
+
 test('a stop does not revive a deleted sleep', async () => {
   const { family, stopAs, readSleep } = await seedSleep({ deleted: true });
   await stopAs(family.kenId);
@@ -77,6 +83,7 @@ test.each([
   [{ settleMin: 241 }, 'invalid-argument'],
   [{ difficulty: 'awful' }, 'invalid-argument'],
   [{ endAt: '14:00' }, 'invalid-argument'],
+  [{ updatedAt: '14:00' }, 'invalid-argument'],
   [{ eventId: 'a/b/c' }, 'invalid-argument'],
   [{ eventId: 'unknown' }, 'not-found'],
 ])('refuses %j as %s', async (data, code) => {
