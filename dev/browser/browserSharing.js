@@ -10,5 +10,5 @@ export const browserSharing = {
   sharePdf: async ({ html, fileName }) =>
     downloadFile({ text: html, fileName: `${fileName}.html`, mimeType: 'text/html' }),
   shareText: async (file) => downloadFile(file),
-  clearExports() {},
+  async clearExports() {},
 };

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { DAY_MS } from '../../constants/time';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
@@ -12,20 +13,24 @@ const ZERO_MARGIN_STYLE = '<style>@page { margin: 0; }</style>';
 /** Android's WebView loads the HTML as a base64 data URL, which is limited to 20 MiB. */
 const MAX_ANDROID_HTML_BYTES = 15_400_000;
 
+/** The receiving app may read a file long after the share sheet closes. */
+const EXPORT_RETENTION_MS = DAY_MS;
+
 const getExportDirectory = () => new Directory(Paths.cache, 'exports');
 
-function clearExports() {
-  const directory = getExportDirectory();
-  if (directory.exists) {
-    directory.delete();
-  }
-}
-
-/** Only the latest export is kept: the receiving app may read it after the share sheet closes. */
+/** Returns a file that does not exist yet, after deleting the expired exports. */
 function prepareExportFile(fileName) {
-  clearExports();
-  getExportDirectory().create({ intermediates: true });
-  return new File(getExportDirectory(), fileName);
+  const directory = getExportDirectory();
+  directory.create({ intermediates: true, idempotent: true });
+  const file = new File(directory, fileName);
+  if (file.exists) {
+    file.delete();
+  }
+  directory
+    .list()
+    .filter(({ lastModified }) => Date.now() - lastModified > EXPORT_RETENTION_MS)
+    .forEach((expiredFile) => expiredFile.delete());
+  return file;
 }
 
 function getPrintOptions(html) {
@@ -42,7 +47,12 @@ function getPrintOptions(html) {
 }
 
 export const fileSharing = {
-  clearExports,
+  async clearExports() {
+    const directory = getExportDirectory();
+    if (directory.exists) {
+      directory.delete();
+    }
+  },
 
   /** Prints `html` to an A4 PDF and opens the share sheet. */
   async sharePdf({ html, fileName }) {

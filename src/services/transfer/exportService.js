@@ -92,7 +92,7 @@ function confirmPartialFile() {
   });
 }
 
-/** Runs a builder and opens the share sheet. Resolves to false when the user cancels before that. */
+/** Runs a builder and opens the share sheet. Resolves to whether a complete file was shared. */
 export async function exportFile(buildFile, { signal, onProgress }) {
   onProgress(0);
   const { isComplete, ...file } = await buildFile({ signal, onProgress });
@@ -100,5 +100,5 @@ export async function exportFile(buildFile, { signal, onProgress }) {
   if (shouldShare) {
     await getServices().sharing.shareText(file);
   }
-  return shouldShare;
+  return shouldShare && isComplete;
 }

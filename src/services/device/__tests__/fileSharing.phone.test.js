@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { DAY_MS } from '../../../constants/time';
 import { fileSharing } from '../fileSharing';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -79,10 +80,14 @@ test('shareText shares a UTF-8 file with its MIME type', async () => {
   expect(await getSharedFile(0).text()).toBe(CSV.text);
 });
 
-test('an export removes the previous one', async () => {
+test.each([
+  ['keeps one that is a day old', DAY_MS, true],
+  ['removes one that is over a day old', DAY_MS + 1, false],
+])('an export %s', async (_title, ageMs, isKept) => {
   await fileSharing.sharePdf(PDF);
+  jest.spyOn(Date, 'now').mockReturnValue(getSharedFile(0).lastModified + ageMs);
   await fileSharing.shareText(CSV);
-  expect([getSharedFile(0).exists, getSharedFile(1).exists]).toEqual([false, true]);
+  expect([getSharedFile(0).exists, getSharedFile(1).exists]).toEqual([isKept, true]);
 });
 
 test('the same fileName can be shared twice', async () => {
@@ -91,9 +96,17 @@ test('the same fileName can be shared twice', async () => {
   expect(getSharedFile(1).exists).toBe(true);
 });
 
-test('clearExports removes the latest export, and can be repeated', async () => {
+test('clearExports removes an export, and can be repeated', async () => {
   await fileSharing.shareText(CSV);
-  fileSharing.clearExports();
-  fileSharing.clearExports();
+  await fileSharing.clearExports();
+  await fileSharing.clearExports();
   expect(getSharedFile(0).exists).toBe(false);
+});
+
+test('a failed clearExports rejects, and does not throw synchronously', async () => {
+  await fileSharing.shareText(CSV);
+  jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
+    throw new Error('The directory is locked.');
+  });
+  await expect(fileSharing.clearExports()).rejects.toThrow('The directory is locked.');
 });

@@ -179,6 +179,13 @@ describe('while older records are downloading', () => {
     await press('Export anyway');
     expect(getSharedFile().fileName).toBe('Futaba-care-2025-06-10-partial.csv');
   });
+
+  test('a partial file is not marked as created', async () => {
+    await openExport({ prepare });
+    await press(/^All records/);
+    await press('Export anyway');
+    expect(screen.getByRole('button', { name: /^All records/ })).not.toHaveTextContent(/Created/);
+  });
 });
 
 test('Cancel shares nothing', async () => {
