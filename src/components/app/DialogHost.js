@@ -1,18 +1,32 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 
+const MAX_WIDTH = 400;
+
+/** The size is in points: on iOS, Paper nests two views, and a percentage refers to the outer one. */
+function useDialogSize() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return {
+    width: Math.min(MAX_WIDTH, width - 2 * SPACING.xl),
+    maxHeight: height - insets.top - insets.bottom - 2 * SPACING.xl,
+  };
+}
+
 /** Shows the dialog of `requestConfirmation`. */
 export default function DialogHost() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { request } = useDialogStore();
+  const size = useDialogSize();
 
   // The keyboard of the form below would cover the dialog's buttons.
   useEffect(() => {
@@ -24,14 +38,14 @@ export default function DialogHost() {
   if (!request) {
     return null;
   }
-  const { title, message, confirmLabel, cancelLabel, isDestructive, answer } = request;
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = request;
 
   return (
     <Portal>
       <Dialog
         visible
-        onDismiss={() => answer(false)}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        onDismiss={() => onAnswer(false)}
+        style={[styles.dialog, size, { backgroundColor: colors.surface }]}
       >
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <AppText role="heading" size="heading" weight="bold">
@@ -44,12 +58,12 @@ export default function DialogHost() {
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              onPress={() => answer(true)}
+              onPress={() => onAnswer(true)}
             />
             <Button
               variant="secondary"
               label={cancelLabel ?? t('common.cancel')}
-              onPress={() => answer(false)}
+              onPress={() => onAnswer(false)}
             />
           </View>
         </View>
@@ -59,13 +73,7 @@ export default function DialogHost() {
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    borderRadius: RADII.tile,
-  },
+  dialog: { alignSelf: 'center', borderRadius: RADII.tile },
   content: { flexShrink: 1, gap: SPACING.md, padding: SPACING.xxl, paddingTop: 0 },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 });

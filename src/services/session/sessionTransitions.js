@@ -1,6 +1,6 @@
 import i18next from 'i18next';
-import { useDialogStore } from '../../stores/dialogStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { cancelDialog } from '../dialogService';
 import { logError } from '../errorService';
 import { getServices } from '../serviceRegistry';
 import { hideToast, showToast } from '../toastService';
@@ -29,7 +29,7 @@ async function exitFamily(nextState) {
   if (familyId) {
     closeFamilySession();
     hideToast();
-    useDialogStore.getState().request?.answer(false);
+    cancelDialog();
     const { push, sharing } = getServices();
     // A failed clean-up must not keep the next family from opening.
     await Promise.all([
