@@ -4,13 +4,19 @@ import { SECOND_MS } from '../constants/time';
 
 const TOAST_DURATION_MS = 5 * SECOND_MS;
 
-let isToastVisible = false;
+// The library's own timer never hides a toast that is being touched when it fires.
+let hideTimer = null;
 let deferredToast = null;
+
+function resetToastState() {
+  clearTimeout(hideTimer);
+  hideTimer = null;
+  deferredToast = null;
+}
 
 function handleHide() {
   const toast = deferredToast;
-  isToastVisible = false;
-  deferredToast = null;
+  resetToastState();
   if (toast) {
     showToast(toast);
   }
@@ -18,19 +24,20 @@ function handleHide() {
 
 /** Shows a toast for 5 s. `kind` is success, error or info; `actions` are `{ label, onPress }`. */
 export function showToast({ kind = 'success', message, actions = [] }) {
-  isToastVisible = true;
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(() => Toast.hide(), TOAST_DURATION_MS);
   Toast.show({
     type: 'app',
-    visibilityTime: TOAST_DURATION_MS,
+    autoHide: false,
     props: { kind, message, actions },
     onHide: handleHide,
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Shows a toast after the visible one, so that news does not replace an Undo. */
+/** Shows a toast after the visible one, so that an incoming notification does not replace an Undo. */
 export function showToastWhenIdle(toast) {
-  if (isToastVisible) {
+  if (hideTimer !== null) {
     deferredToast = toast;
   } else {
     showToast(toast);
@@ -39,7 +46,6 @@ export function showToastWhenIdle(toast) {
 
 /** Hides the visible toast and drops a deferred one. */
 export function hideToast() {
-  isToastVisible = false;
-  deferredToast = null;
+  resetToastState();
   Toast.hide();
 }

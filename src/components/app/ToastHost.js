@@ -30,6 +30,8 @@ function ToastCard({ kind, message, actions, onHide }) {
           variant="link"
           color="toastAction"
           label={label}
+          // The swipe gesture would otherwise take over a press that moves by 3 points.
+          cancelable={false}
           onPress={() => {
             onHide();
             onPress();
