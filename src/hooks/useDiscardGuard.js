@@ -30,7 +30,8 @@ export function useDiscardGuard(isDirty) {
   );
 
   return function closeScreen() {
-    if (!isClosingRef.current) {
+    // The user may have closed this screen during a slow submit, and goBack would close another.
+    if (!isClosingRef.current && navigation.isFocused()) {
       isClosingRef.current = true;
       navigation.goBack();
     }

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildIllnessEntry, buildMedicineDose } from '../../../../../test/support/healthFactories';
-import { NOW, pickDate, press } from '../../../../../test/support/renderApp';
+import {
+  applyChange,
+  NOW,
+  openRoute,
+  pickDate,
+  press,
+} from '../../../../../test/support/renderApp';
 import { renderHealth } from '../../../../../test/support/renderHealth';
 import { DAY_MS } from '../../../../constants/time';
 
@@ -65,4 +71,15 @@ test('a failure to print shows a message and keeps the sheet open', async () => 
   sharePdf.mockRejectedValue(new Error('The printer failed.'));
   await press('Share PDF');
   expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
+
+test('sharing that ends after the sheet was closed closes no other screen', async () => {
+  const { sharePdf } = await openSheet();
+  let finishSharing;
+  sharePdf.mockReturnValue(new Promise((resolve) => (finishSharing = resolve)));
+  await press('Share PDF');
+  await press('Close');
+  await openRoute('IllnessEntry', { childId: 'hana' });
+  await applyChange(finishSharing);
+  expect(screen.getByRole('heading', { name: 'Illness entry' })).toBeOnTheScreen();
 });
