@@ -150,3 +150,15 @@ test('editing a note in the repeated hour of Chicago keeps both times', async ({
     { startAt: firstAt + HOUR_MS, utcOffsetMinutes: -360, note: '<b>37.5</b> & =1+1' },
   ]);
 });
+
+test('the focused note stays visible when a keyboard shortens the sheet', async ({ openHome }) => {
+  const page = await openHome((await seedTestFamily()).mioId);
+  await pressTile(page, 'Log bottle');
+  await pressToastAction(page, 'Edit');
+  const note = page.getByRole('textbox', { name: 'Note' });
+  await note.click();
+
+  await page.setViewportSize({ width: 390, height: 440 });
+
+  await expect(note).toBeInViewport({ ratio: 1 });
+});

@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  PanResponder,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { hideToast } from '../../services/toastService';
+import FormScrollView from '../forms/FormScrollView';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import IconCircle from './IconCircle';
@@ -79,9 +73,7 @@ export default function Sheet({ icon, tone, title, subtitle, footer, children })
             />
           </View>
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

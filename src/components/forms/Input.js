@@ -1,24 +1,31 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONT_SIZES, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { InputFocusContext } from './FormScrollView';
 import { getInputFrameStyle } from './inputStyles';
 
 /** A themed TextInput. `trailing` is shown inside the outline. */
 export default function Input({ label, hasError, trailing, onBlur, style, ...inputProps }) {
   const { colors, scheme } = useTheme();
   const [isActive, setIsActive] = useState(false);
+  const frameRef = useRef(null);
+  const setFocusedFrame = useContext(InputFocusContext);
 
   return (
-    <View style={getInputFrameStyle(colors, { isActive, hasError })}>
+    <View ref={frameRef} style={getInputFrameStyle(colors, { isActive, hasError })}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
-        onFocus={() => setIsActive(true)}
+        onFocus={() => {
+          setIsActive(true);
+          setFocusedFrame(frameRef.current);
+        }}
         onBlur={() => {
           setIsActive(false);
+          setFocusedFrame((frame) => (frame === frameRef.current ? null : frame));
           onBlur?.();
         }}
         style={[

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_STYLE, RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,6 +9,7 @@ import AppText from '../common/AppText';
 import BrandMark from '../common/BrandMark';
 import Gradient from '../common/Gradient';
 import IconButton from '../common/IconButton';
+import FormScrollView from '../forms/FormScrollView';
 
 const CARD_OVERLAP = 40;
 
@@ -32,9 +33,8 @@ export default function OnboardingLayout({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
       >
         <Gradient style={[styles.header, { paddingTop: insets.top + SPACING.xxxl }]}>
@@ -59,7 +59,7 @@ export default function OnboardingLayout({
           <View style={[styles.card, cardColors]}>{children}</View>
           {footer}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }
