@@ -1,12 +1,21 @@
-import { toDateString } from '../utils/dates';
+import { addDaysToDate, toDateString } from '../utils/dates';
 import { groupHandoverEvents } from '../utils/handover';
 import { describeCareEvent, getCareEventTitle } from './careText';
 import { formatDateTime, formatTime, joinDetails, joinList } from './formatters';
 import i18next from '.';
 
 /** Formats the time alone for today, and with its date otherwise. */
-export function formatRecentTime(instant, today) {
+function formatRecentTime(instant, today) {
   return toDateString(instant) === today ? formatTime(instant) : formatDateTime(instant, today);
+}
+
+/** `events` are newest first. */
+export function describeHandoverPeriod(events, today) {
+  const { startAt } = events.at(-1);
+  const count = events.length;
+  return toDateString(startAt) === addDaysToDate(today, -1)
+    ? i18next.t('handover.sinceYesterday', { count, time: formatTime(startAt) })
+    : i18next.t('handover.since', { count, time: formatRecentTime(startAt, today) });
 }
 
 function listFeedDetails(feed) {

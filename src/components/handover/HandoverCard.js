@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/useClock';
 import { useMembers } from '../../hooks/useFamily';
 import { useHandover } from '../../hooks/useHandover';
 import { useOpenedAt } from '../../hooks/useOpenedAt';
-import { formatRecentTime, listHandoverLines } from '../../i18n/handoverText';
+import { describeHandoverPeriod, listHandoverLines } from '../../i18n/handoverText';
 import { selectPreviewLines } from '../../utils/handover';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
@@ -39,10 +39,7 @@ function Handover({ childId, partner, openedAt }) {
             {t('handover.title', { name: partner.displayName })}
           </AppText>
           <AppText size="small" color="textMuted">
-            {t('handover.since', {
-              count: events.length,
-              time: formatRecentTime(events.at(-1).startAt, today),
-            })}
+            {describeHandoverPeriod(events, today)}
           </AppText>
         </View>
         <IconButton

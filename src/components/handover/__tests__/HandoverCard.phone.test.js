@@ -42,6 +42,14 @@ const EVENTS_OF_EACH_KIND = [
   [30, 'diaper', { diaper: 'dirty', note: 'A little rash' }],
 ];
 
+test.each([
+  [30, '1 record since 12:35'],
+  [900, '1 record since 22:05 yesterday'],
+])('a record from %i minutes ago is summarized as "%s"', async (minutes, expectedText) => {
+  await renderWithEvents([[minutes, 'bath']]);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('collapsed, it shows three lines, and prefers medicine, notes and sleep', async () => {
   await renderWithEvents(EVENTS_OF_EACH_KIND);
   expectLines([/^Last sleep/, /^Medicine/, /^Note/]);
