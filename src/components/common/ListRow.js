@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
+import { useTextLayout } from '../../hooks/useTextLayout';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from './AppText';
 import Avatar from './Avatar';
@@ -11,6 +12,7 @@ import Touchable from './Touchable';
 /**
  * The row of every list: icon, title, detail, trailing `value` and the avatar of `uid`.
  * `accessory` is a control beside the pressable area. `children` go under the detail.
+ * With large text, `value` and a wide `accessory` move below the texts, so that words stay whole.
  */
 export default function ListRow({
   icon,
@@ -30,11 +32,23 @@ export default function ListRow({
   ...contentProps
 }) {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const Content = onPress ? Touchable : View;
+  const valueText = value !== undefined && (
+    <AppText size="small" color="textMuted" isTabular style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.card }, style]}>
-      <Content onPress={onPress} style={styles.content} {...contentProps}>
+    <View
+      style={[styles.row, isLargeText && styles.wrapped, { backgroundColor: colors.card }, style]}
+    >
+      <Content
+        onPress={onPress}
+        style={[styles.content, isLargeText && styles.wideContent]}
+        {...contentProps}
+      >
         {leading}
         <View style={styles.texts}>
           <AppText weight="semibold">{title}</AppText>
@@ -48,13 +62,10 @@ export default function ListRow({
               <SyncMark syncStatus={syncStatus} />
             </View>
           )}
+          {isLargeText && valueText}
           {children}
         </View>
-        {value !== undefined && (
-          <AppText size="small" color="textMuted" isTabular style={styles.value}>
-            {value}
-          </AppText>
-        )}
+        {!isLargeText && valueText}
         {uid && <Avatar uid={uid} />}
         {hasChevron && <Icon name="chevron-right" />}
       </Content>
@@ -74,9 +85,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm + 2,
   },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideContent: { minWidth: '72%' },
   texts: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   detail: { flexShrink: 1 },
   value: { textAlign: 'right', maxWidth: '40%' },
-  accessory: { paddingRight: SPACING.md },
+  accessory: { paddingRight: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -28,6 +28,8 @@ export default function SegmentedTabs({ options, value, onChange }) {
               weight="semibold"
               color={isSelected ? 'primary' : 'textMuted'}
               maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               isCentered
             >
               {option.label}
