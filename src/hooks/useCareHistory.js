@@ -4,11 +4,15 @@ import { logError } from '../services/errorService';
 import { getSyncEngine } from '../services/session/familySession';
 import { selectFamily, selectIsRangeComplete } from '../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../stores/familyDataStore';
-import { getPartitionCollection, getPartitionKey, getUtcMonth } from '../utils/partitions';
+import {
+  ALL_TIME,
+  getPartitionCollection,
+  getPartitionKey,
+  getUtcMonth,
+} from '../utils/partitions';
 import { useRecentRange } from './useCareEvents';
 
 const COLLECTION = 'careEvents';
-const WHOLE_RANGE = { from: 0, to: Infinity };
 
 const createMatcher = (childId, type) => (event) =>
   event.type === type && event.childId === childId;
@@ -42,12 +46,12 @@ function useMonthScan(childId, type) {
 
   useEffect(() => {
     const controller = new AbortController();
-    const publish = (result) => controller.signal.aborted || setScan({ scanKey, ...result });
+    const publishScan = (result) => controller.signal.aborted || setScan({ scanKey, ...result });
     scanMonths(createMatcher(childId, type), controller.signal).then(
-      (months) => publish({ months, hasFailed: false }),
+      (months) => publishScan({ months, hasFailed: false }),
       (error) => {
         logError(error);
-        publish({ months: [], hasFailed: true });
+        publishScan({ months: [], hasFailed: true });
       },
     );
     return () => controller.abort();
@@ -73,7 +77,7 @@ export function useCareHistory(childId, type) {
     ),
   );
   const isDownloaded = useFamilyDataStore((state) =>
-    selectIsRangeComplete(state, COLLECTION, WHOLE_RANGE),
+    selectIsRangeComplete(state, COLLECTION, ALL_TIME),
   );
 
   const events = useMemo(() => {

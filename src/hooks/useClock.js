@@ -7,9 +7,9 @@ const listeners = new Set();
 let stopTicking = null;
 
 function startTicking() {
-  const notify = () => listeners.forEach((listener) => listener());
-  const intervalId = setInterval(notify, SECOND_MS);
-  const subscription = AppState.addEventListener('change', notify);
+  const notifyListeners = () => listeners.forEach((listener) => listener());
+  const intervalId = setInterval(notifyListeners, SECOND_MS);
+  const subscription = AppState.addEventListener('change', notifyListeners);
   return () => {
     clearInterval(intervalId);
     subscription.remove();

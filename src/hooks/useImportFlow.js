@@ -48,7 +48,7 @@ export function useImportFlow() {
     });
   }
 
-  function reset() {
+  function resetFlow() {
     cancelTask();
     setResults({});
   }
@@ -59,6 +59,6 @@ export function useImportFlow() {
     startUpload,
     chooseDateOrder: (dateOrder) => readInputs(() => results.inputs, dateOrder),
     pauseUpload: cancelTask,
-    reset,
+    resetFlow,
   };
 }

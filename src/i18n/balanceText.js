@@ -2,7 +2,7 @@ import { parseSubject } from '../../functions/src/domain/subjects';
 import { CARE_TYPES } from '../constants/careTypes';
 import { CHORE_ICON_TONES, DEFAULT_CHORE_ICON } from '../constants/choreIcons';
 import { toDateString } from '../utils/dates';
-import { formatDate, formatNumber, formatRelativeDate } from './formatters';
+import { formatDate, formatNumber, formatRelativeDate, formatSpan } from './formatters';
 import i18next from '.';
 
 // An appearance is `{ title, icon, tone }`.
@@ -84,8 +84,7 @@ export function formatPeriodDates({ from, to }) {
   if (firstDate === lastDate) {
     return formatDate(firstDate, 'weekday');
   }
-  const [first, last] = [firstDate, lastDate].map((date) => formatDate(date, 'short'));
-  return i18next.t('balance.dateRange', { first, last });
+  return formatSpan(formatDate(firstDate, 'short'), formatDate(lastDate, 'short'));
 }
 
 /** Announces one or more thank-yous from `sender`, with the note of a single one. */

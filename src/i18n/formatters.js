@@ -103,9 +103,9 @@ export function formatElapsed(minutes) {
 
 /** Formats seconds as h:mm:ss. */
 export function formatStopwatch(totalSeconds) {
-  const pad = (value) => String(value).padStart(2, '0');
+  const padNumber = (value) => String(value).padStart(2, '0');
   const minutes = Math.floor(totalSeconds / 60);
-  return `${Math.floor(minutes / 60)}:${pad(minutes % 60)}:${pad(totalSeconds % 60)}`;
+  return `${Math.floor(minutes / 60)}:${padNumber(minutes % 60)}:${padNumber(totalSeconds % 60)}`;
 }
 
 /** Formats the age on `date`: months and days in the first year, then years and months. */

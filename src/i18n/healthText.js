@@ -6,7 +6,7 @@ import {
 } from '../constants/health';
 import { addMonthsToDate } from '../utils/dates';
 import { formatSigned } from './balanceText';
-import { formatDate, formatTime, joinDetails, joinList } from './formatters';
+import { formatDate, formatDateSpan, formatTime, joinDetails, joinList } from './formatters';
 import i18next from '.';
 
 const translate = (key, values) => i18next.t(key, values);
@@ -93,13 +93,6 @@ export function describeIllnessSummary({ maxTempC, symptoms }) {
     maxTempC && translate('health.illness.highest', { value: formatTemperature(maxTempC) }),
     formatSymptoms(symptoms),
   ]);
-}
-
-export function formatDateSpan(firstDate, lastDate) {
-  if (firstDate === lastDate) {
-    return formatDate(firstDate);
-  }
-  return translate('health.dateSpan', { first: formatDate(firstDate), last: formatDate(lastDate) });
 }
 
 export function describeTemperatureChart(firstDate, lastDate) {

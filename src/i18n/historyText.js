@@ -21,7 +21,7 @@ const UNIT_FORMATS = {
 };
 
 /** `style` is 'full', or 'compact' for a bar's label: a bare number, with sleep in hours. */
-export function formatMetricValue(metric, value, style = 'full') {
+export function formatCareTotal(metric, value, style = 'full') {
   return UNIT_FORMATS[CARE_METRICS[metric].unit][style](value);
 }
 

@@ -1,5 +1,5 @@
 import { MAX_LENGTHS, RANGES } from '../../functions/src/domain/limits';
-import { formatDate, formatNumber } from './formatters';
+import { formatNumber } from './formatters';
 import i18next from '.';
 
 /** The range and unit of each number field that a row can exceed. */
@@ -22,10 +22,4 @@ export function describeSkipReason({ reason, field }) {
     ...FIELD_LIMITS[field],
     maxLength: formatNumber(getMaxLength(field)),
   });
-}
-
-export function describeDateRange({ firstDate, lastDate }) {
-  return firstDate === lastDate
-    ? formatDate(firstDate)
-    : i18next.t('import.dateRange', { first: formatDate(firstDate), last: formatDate(lastDate) });
 }

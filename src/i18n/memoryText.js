@@ -1,7 +1,8 @@
 import { addMonthsToDate, getAge } from '../utils/dates';
-import { getEarliest, getFirstDate, getLastDate } from '../utils/memoryMonths';
+import { getFirstDate, getLastDate } from '../utils/memoryMonths';
 import { formatAge, formatDate } from './formatters';
 import i18next from '.';
+import { getEarliest } from '../utils/compareDates';
 
 export function formatMonth(month) {
   return formatDate(getFirstDate(month), 'month');

@@ -11,7 +11,7 @@ import { logError } from './errorService';
 import { getServices } from './serviceRegistry';
 import { getSyncEngine } from './session/familySession';
 
-const limitToOne = pLimit(1);
+const runExclusively = pLimit(1);
 
 /** Returns the kinds of reminder that the preferences enable. */
 export function selectReminderKinds(preferences) {
@@ -67,8 +67,8 @@ async function replaceNotifications() {
 /** Replaces the scheduled reminders with those that the stores call for, one run at a time. */
 export function rescheduleVaccineReminders() {
   // A run that has not started yet will read the same state.
-  if (limitToOne.pendingCount === 0) {
-    limitToOne(replaceNotifications).catch(logError);
+  if (runExclusively.pendingCount === 0) {
+    runExclusively(replaceNotifications).catch(logError);
   }
 }
 

@@ -7,6 +7,7 @@ import {
   isInRange,
   listPartitionKeys,
 } from '../utils/partitions';
+import { compareDates } from '../utils/compareDates';
 
 const NO_RECORDS = [];
 
@@ -75,7 +76,7 @@ export function selectMembers(state) {
 /** Returns the children, youngest first. */
 export function selectChildren(state) {
   return [...selectRecords(state, 'children')].sort(
-    (a, b) => b.birthDate.localeCompare(a.birthDate) || (a.id < b.id ? -1 : 1),
+    (a, b) => compareDates(b.birthDate, a.birthDate) || (a.id < b.id ? -1 : 1),
   );
 }
 

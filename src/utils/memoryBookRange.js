@@ -1,4 +1,5 @@
-import { addMonths, getEarliest, getLatest, toMonth } from './memoryMonths';
+import { addMonths, toMonth } from './memoryMonths';
+import { getEarliest, getLatest } from './compareDates';
 
 // A month range is `{ firstMonth, lastMonth }`, with both months included.
 

@@ -1,17 +1,19 @@
 import { getCareTotals } from './careTotals';
 import { addDaysToDate, countDaysBetween, getDateRange, toDateString } from './dates';
-import { getEarliest, getFirstDate, getLastDate, getLatest } from './memoryMonths';
+import { getFirstDate, getLastDate } from './memoryMonths';
 import { isInRange } from './partitions';
 import { listWorkItems, sumMinutesByParent } from './workload';
+import { sortGrowthEntries } from './growth';
+import { getEarliest, getLatest } from './compareDates';
 
 /**
  * Returns the last `field` measured from `firstDate` to `lastDate` as `{ value, change }`, or null.
  * `change` is since the last earlier measurement, or else the period's first, or else null.
  */
 function summarizeMeasurement(growthEntries, field, firstDate, lastDate) {
-  const entries = growthEntries
-    .filter((entry) => entry[field] !== null && entry.date <= lastDate)
-    .sort((a, b) => a.date.localeCompare(b.date) || a.updatedAt - b.updatedAt);
+  const entries = sortGrowthEntries(
+    growthEntries.filter((entry) => entry[field] !== null && entry.date <= lastDate),
+  );
   const firstIndex = entries.findIndex((entry) => entry.date >= firstDate);
   if (firstIndex === -1) {
     return null;

@@ -26,13 +26,3 @@ export function listMonths({ firstMonth, lastMonth }) {
   }
   return months;
 }
-
-/** Returns the earliest of some dates, or of some months. */
-export function getEarliest(values) {
-  return values.reduce((earliest, value) => (value < earliest ? value : earliest));
-}
-
-/** Returns the latest of some dates, or of some months. */
-export function getLatest(values) {
-  return values.reduce((latest, value) => (value > latest ? value : latest));
-}

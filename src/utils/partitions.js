@@ -3,6 +3,8 @@ import { FAMILY_COLLECTIONS } from '../../functions/src/domain/collections';
 // A partition key is `<collection>/<UTC month>` for a time series and `<collection>/all` otherwise.
 // UTC keeps a record in the same partition when the phone changes time zone.
 
+export const ALL_TIME = { from: 0, to: Infinity };
+
 export function getTimeField(collection) {
   return FAMILY_COLLECTIONS[collection]?.timeField;
 }

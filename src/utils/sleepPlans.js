@@ -5,6 +5,7 @@ import {
 } from '../../functions/src/domain/trainingNights';
 import { addDaysToDate, countDaysBetween, getUtcOffsetMinutes, toInstant } from './dates';
 import { getSleepEnd } from './sleepIntervals';
+import { compareDates } from './compareDates';
 
 const DEFAULT_BEDTIME = '20:00';
 const DEFAULT_WAKE_TIME = '06:00';
@@ -24,7 +25,7 @@ export function getPlanEndDate({ startDate }, now) {
 export function sortPlans(plans) {
   return [...plans].sort(
     (a, b) =>
-      b.active - a.active || b.startDate.localeCompare(a.startDate) || (a.id < b.id ? -1 : 1),
+      b.active - a.active || compareDates(b.startDate, a.startDate) || (a.id < b.id ? -1 : 1),
   );
 }
 

@@ -1,4 +1,4 @@
-import { compareDates } from './compareDates';
+import { compareDates, getEarliest, getLatest } from './compareDates';
 import { addDaysToDate, addMonthsToDate } from './dates';
 import { getDoseRule, getSeasonYear, isInjectedLiveVaccine } from './vaccines';
 import {
@@ -11,9 +11,6 @@ import {
 const LIVE_VACCINE_INTERVAL_DAYS = 28;
 const NO_LAST_DATE = '9999-12-31';
 
-const getLatestDate = (dates) => dates.filter(Boolean).sort().at(-1);
-const getEarliestDate = (dates) => dates.filter(Boolean).sort()[0];
-
 /** The school year before elementary school. A child born on 1 April belongs to the older class. */
 function getPreschoolYear(birthDate) {
   const year = Number(birthDate.slice(0, 4)) + (birthDate.slice(5) <= '04-01' ? 5 : 6);
@@ -23,7 +20,7 @@ function getPreschoolYear(birthDate) {
 function getEarliestDueDate(rule, { vaccine, doses }, { birthDate, givenDoses }) {
   const lastLiveDose = givenDoses.filter((dose) => isInjectedLiveVaccine(dose.vaccine)).at(-1);
   const addInterval = (dose, dayCount) => dose && addDaysToDate(dose.date, dayCount ?? 0);
-  return getLatestDate([
+  return getLatest([
     rule.windowRule
       ? getPreschoolYear(birthDate).firstDate
       : addDaysToDate(birthDate, rule.minAgeDays),
@@ -35,7 +32,7 @@ function getEarliestDueDate(rule, { vaccine, doses }, { birthDate, givenDoses })
 }
 
 function getLastEligibleDate({ maxAgeDays, maxAgeMonths, windowRule }, birthDate) {
-  return getEarliestDate([
+  return getEarliest([
     maxAgeDays && addDaysToDate(birthDate, maxAgeDays),
     maxAgeMonths && addDaysToDate(addMonthsToDate(birthDate, maxAgeMonths), -1),
     windowRule && getPreschoolYear(birthDate).lastDate,
@@ -58,7 +55,7 @@ function findNextDose(vaccine, history) {
 
   const rule = getDoseRule(vaccine, dose.doseNo);
   const dueDate = getEarliestDueDate(rule, series, history);
-  if (getLatestDate([today, dueDate]) > getLastEligibleDate(rule, birthDate)) {
+  if (getLatest([today, dueDate]) > getLastEligibleDate(rule, birthDate)) {
     return { ...dose, dueDate, status: 'expired' };
   }
   return { ...dose, dueDate, status: dueDate < today ? 'overdue' : 'upcoming' };
@@ -69,8 +66,8 @@ function findSeasonDueDate(vaccine, seasonYear, { birthDate, date: today }) {
   const months = vaccine.recommendedCalendarMonths;
   const firstDate = `${seasonYear}-${String(months[0]).padStart(2, '0')}-01`;
   const minAgeDate = addDaysToDate(birthDate, getDoseRule(vaccine, 1).minAgeDays);
-  const dueDate = getLatestDate([firstDate, minAgeDate]);
-  return getLatestDate([today, dueDate]) < addMonthsToDate(firstDate, months.length)
+  const dueDate = getLatest([firstDate, minAgeDate]);
+  return getLatest([today, dueDate]) < addMonthsToDate(firstDate, months.length)
     ? dueDate
     : findSeasonDueDate(vaccine, seasonYear + 1, { birthDate, date: today });
 }
@@ -80,7 +77,7 @@ function findNextAnnualDose(vaccine, history, vaccineSelections) {
   const seasonYear = getSeasonYear(history.date);
   const isStarted = getSeries(vaccine, history).lastDoseNo > 0;
   const nextDose = isStarted && findNextDose(vaccine, history);
-  if (nextDose && getLatestDate([history.date, nextDose.dueDate]) <= `${seasonYear + 1}-03-31`) {
+  if (nextDose && getLatest([history.date, nextDose.dueDate]) <= `${seasonYear + 1}-03-31`) {
     return nextDose.status === 'overdue' ? { ...nextDose, status: 'upcoming' } : nextDose;
   }
   const product = findSelectedProduct(vaccine, vaccineSelections);

@@ -17,17 +17,17 @@ function selectMembership({ familyId, deletionScope = null, hasProfile = true })
 }
 
 /**
- * The app's services for screen tests. `world.setState({ uid, familyId, isConnected })` simulates
+ * The app's services for screen tests. `environment.setState({ uid, familyId, isConnected })` simulates
  * the account, the server's `familyId` and the network; `deletionScope` and `hasProfile` simulate
  * the stages of a deletion.
  */
 export function createMemoryServices({
   server,
-  initialWorld,
+  initialEnvironment,
   storage = createMemoryStorage(),
   push,
 }) {
-  const world = createStore(() => initialWorld);
+  const environment = createStore(() => initialEnvironment);
   const createProvider = (providerId) => ({
     providerId,
     requestCredential: jest.fn(async () => ({ idToken: 'token' })),
@@ -39,19 +39,22 @@ export function createMemoryServices({
     files: createStorageFiles(storage),
     push: push ?? createFakePushService(),
     sharing: { sharePdf: jest.fn(), shareText: jest.fn(), clearExports: jest.fn() },
-    network: { subscribe: (listener) => watchValue(world, (state) => state.isConnected, listener) },
+    network: {
+      subscribe: (listener) => watchValue(environment, (state) => state.isConnected, listener),
+    },
     signInProviders: [createProvider('apple.com'), createProvider('google.com')],
     DatePicker: 'DatePicker',
     backend: {
-      signIn: jest.fn(async () => world.setState({ uid: 'signed-in-user' })),
-      signOut: jest.fn(async () => world.setState({ uid: null })),
+      signIn: jest.fn(async () => environment.setState({ uid: 'signed-in-user' })),
+      signOut: jest.fn(async () => environment.setState({ uid: null })),
       getProviderId: () => 'apple.com',
       callFunction: jest.fn(async () => ({})),
       resetConnection: async () => {},
-      subscribeToUid: (listener) => watchValue(world, (state) => state.uid, listener),
-      subscribeToMembership: (_uid, listener) => watchValue(world, selectMembership, listener),
+      subscribeToUid: (listener) => watchValue(environment, (state) => state.uid, listener),
+      subscribeToMembership: (_uid, listener) =>
+        watchValue(environment, selectMembership, listener),
       createRemote: () => server.remote,
     },
   };
-  return { services, world };
+  return { services, environment };
 }

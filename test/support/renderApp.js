@@ -58,13 +58,13 @@ export function openRoute(name, params) {
 
 /**
  * Renders the whole app on an in-memory server and storage, with a fake clock, signed in as Mio.
- * Options that are not named here go to `buildTestFamily`. `world` overrides the initial `uid`,
+ * Options that are not named here go to `buildTestFamily`. `environment` overrides the initial `uid`,
  * `familyId` or `isConnected`. `prepare({ server, services })` runs before the app starts.
  */
 export async function renderApp({
   now = NOW,
   family: givenFamily,
-  world: worldOverrides,
+  environment: environmentOverrides,
   preferences,
   storage,
   push,
@@ -77,13 +77,18 @@ export async function renderApp({
 
   const family = givenFamily ?? buildTestFamily({ now, ...familyOptions });
   const server = createMemoryServer(family.documents);
-  const initialWorld = {
+  const initialEnvironment = {
     uid: family.parentIds[0],
     familyId: family.id,
     isConnected: true,
-    ...worldOverrides,
+    ...environmentOverrides,
   };
-  const { services, world } = createMemoryServices({ server, initialWorld, storage, push });
+  const { services, environment } = createMemoryServices({
+    server,
+    initialEnvironment,
+    storage,
+    push,
+  });
   prepare?.({ server, services });
 
   render(<App services={services} />);
@@ -94,7 +99,7 @@ export async function renderApp({
     family,
     server,
     services,
-    setWorld: (changes) => applyChange(() => world.setState(changes)),
+    setEnvironment: (changes) => applyChange(() => environment.setState(changes)),
 
     /** Quits the app and starts it again on the same storage. */
     async restartApp() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_STYLE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useChoreTypes } from '../../hooks/useChoreTypes';
 import { useParentLookup } from '../../hooks/useFamily';
 import { getTaskAppearance } from '../../i18n/balanceText';
@@ -12,6 +12,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import TaskBars from './TaskBars';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 
 const COLLAPSED_TASK_COUNT = 5;
 const CHART_WIDTH_RATIO = 0.54;
@@ -19,12 +20,11 @@ const CHART_WIDTH_RATIO = 0.54;
 /** Shows each parent's minutes for each of a balance summary's `tasks`, the longest first. */
 export default function TaskCard({ tasks }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const getParent = useParentLookup();
   const choreTypes = useChoreTypes();
   const [isExpanded, setIsExpanded] = useState(false);
-  const innerWidth =
-    Math.min(width, CONTENT_STYLE.maxWidth) - 2 * (CONTENT_STYLE.paddingHorizontal + SPACING.lg);
+  const innerWidth = useCardContentWidth();
   const maxMinutes = Math.max(
     ...tasks.flatMap(({ shares }) => shares.map(({ minutes }) => minutes)),
   );

@@ -1,23 +1,17 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
-import { SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import {
   CHART_FONT_SIZE,
   getPathAttributes,
   MARKER_STROKE_WIDTH,
 } from '../../utils/healthChartLayout';
-
-/** The padding of the screen and of the card, on both sides. */
-const HORIZONTAL_INSET = 2 * (SPACING.xl + SPACING.lg);
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 
 /** Draws the chart that `layOut(width)` returns (see healthChartLayout), as wide as a card. */
 export default function HealthChart({ label, layOut }) {
   const { colors } = useTheme();
-  const windowWidth = useWindowDimensions().width;
-  const { width, height, paths, markers, labels } = layOut(
-    Math.min(windowWidth, SIZES.maxContentWidth) - HORIZONTAL_INSET,
-  );
+  const { width, height, paths, markers, labels } = layOut(useCardContentWidth());
 
   return (
     <View accessible role="img" aria-label={label}>

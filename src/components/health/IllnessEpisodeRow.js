@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HEALTH_ICONS } from '../../constants/health';
-import { describeIllnessSummary, formatDateSpan } from '../../i18n/healthText';
+import { describeIllnessSummary } from '../../i18n/healthText';
 import { getEpisodeDates, summarizeIllness } from '../../utils/illness';
 import ListRow from '../common/ListRow';
+import { formatDateSpan } from '../../i18n/formatters';
 
 /** `episode` is an item of `groupIntoEpisodes`. */
 export default function IllnessEpisodeRow({ childId, episode }) {

@@ -4,7 +4,7 @@ import { CARE_METRICS } from '../../constants/careMetrics';
 import { RADII, SPACING } from '../../constants/theme';
 import { useDailyCareTotals } from '../../hooks/useDailyCareTotals';
 import { useTheme } from '../../hooks/useTheme';
-import { formatMetricValue } from '../../i18n/historyText';
+import { formatCareTotal } from '../../i18n/historyText';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
@@ -13,7 +13,7 @@ function TotalTile({ metric, value }) {
   const { colors } = useTheme();
   const { icon, tone } = CARE_METRICS[metric];
   const name = t(`history.metrics.${metric}`);
-  const text = value === undefined ? '–' : formatMetricValue(metric, value);
+  const text = value === undefined ? '–' : formatCareTotal(metric, value);
 
   return (
     <View

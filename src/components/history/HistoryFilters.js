@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CARE_TYPES } from '../../constants/careTypes';
-import { SPACING } from '../../constants/theme';
 import { useCareEventsInRange } from '../../hooks/useCareEvents';
 import { useMembers, useParentLookup } from '../../hooks/useFamily';
 import { getDateRange } from '../../utils/dates';
 import { toggleListItem } from '../../utils/textLists';
 import Chip from '../common/Chip';
+import ChipScroller from '../common/ChipScroller';
 import RadioChips from '../common/RadioChips';
 
 /** No selected type means every type, and a null `loggerId` means both parents. */
@@ -23,14 +23,7 @@ function TypeFilter({ types, onChange }) {
   const { t } = useTranslation();
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('history.typeFilter')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
+    <ChipScroller role="group" aria-label={t('history.typeFilter')}>
       <Chip
         role="checkbox"
         label={t('history.allTypes')}
@@ -48,7 +41,7 @@ function TypeFilter({ types, onChange }) {
           onPress={() => onChange(toggleListItem(types, type))}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
@@ -93,9 +86,3 @@ export default function HistoryFilters({ childId, date, filters, onChange }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the edges of the screen, past its padding.
-  scroller: { marginHorizontal: -SPACING.xl },
-  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-});

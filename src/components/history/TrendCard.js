@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { joinList } from '../../i18n/formatters';
-import { formatMetricValue } from '../../i18n/historyText';
+import { formatCareTotal } from '../../i18n/historyText';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconCircle from '../common/IconCircle';
@@ -44,7 +44,7 @@ export default function TrendCard({ metric, average, bars }) {
   const title = t(`patterns.trends.${metric}`);
   const spokenBars = bars
     .filter(({ value }) => value)
-    .map(({ spokenLabel, value }) => `${spokenLabel} ${formatMetricValue(metric, value)}`);
+    .map(({ spokenLabel, value }) => `${spokenLabel} ${formatCareTotal(metric, value)}`);
 
   return (
     <Card>
@@ -56,7 +56,7 @@ export default function TrendCard({ metric, average, bars }) {
           </AppText>
           {average !== null && (
             <AppText size="small" color="textMuted">
-              {t('patterns.average', { value: formatMetricValue(metric, average) })}
+              {t('patterns.average', { value: formatCareTotal(metric, average) })}
             </AppText>
           )}
         </View>
@@ -64,9 +64,7 @@ export default function TrendCard({ metric, average, bars }) {
       <View accessible role="img" aria-label={`${title}: ${joinList(spokenBars)}`}>
         <LabelRow
           weight="semibold"
-          texts={bars.map(({ value }) =>
-            value ? formatMetricValue(metric, value, 'compact') : '–',
-          )}
+          texts={bars.map(({ value }) => (value ? formatCareTotal(metric, value, 'compact') : '–'))}
         />
         <View style={{ paddingLeft: spacing / 2 }}>
           <BarChart

@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { getRecentRange, listAgeRanges, setRangeEnd } from '../../utils/memoryBookRange';
 import Chip from '../common/Chip';
 import Field from '../forms/Field';
-import ChipScroller from './ChipScroller';
+import ChipScroller from '../common/ChipScroller';
 import MonthField from './MonthField';
 
 /** Chooses a month range within `bounds`, from presets or by its two ends. */

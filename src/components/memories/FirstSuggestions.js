@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSuggestedFirsts } from '../../hooks/useMemories';
 import Chip from '../common/Chip';
-import ChipScroller from './ChipScroller';
+import ChipScroller from '../common/ChipScroller';
 
 /** Chips for common firsts at the child's age. `onSelect` gets the chip's text. */
 export default function FirstSuggestions({ child, onSelect }) {

@@ -5,8 +5,7 @@ import { canUndoImport } from '../../../functions/src/domain/importRecords';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useFamily, useParentLookup, useUid } from '../../hooks/useFamily';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import { joinDetails } from '../../i18n/formatters';
-import { describeDateRange } from '../../i18n/importText';
+import { formatDateSpan, joinDetails } from '../../i18n/formatters';
 import { requestConfirmation } from '../../services/dialogService';
 import { showErrorToast } from '../../services/errorService';
 import { showToast } from '../../services/toastService';
@@ -25,7 +24,7 @@ function ImportRow({ entry }) {
   const importer = useParentLookup()(entry.createdBy);
   const [isUndoing, setIsUndoing] = useState(false);
   const title = joinDetails([t(`import.sources.${entry.source}`), child?.name]);
-  const dateRange = describeDateRange(entry);
+  const dateRange = formatDateSpan(entry.firstDate, entry.lastDate);
 
   async function handleUndo() {
     const isConfirmed = await requestConfirmation({

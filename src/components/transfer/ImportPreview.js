@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChildren, useSelectedChild } from '../../hooks/useChildren';
-import { joinDetails } from '../../i18n/formatters';
-import { describeDateRange } from '../../i18n/importText';
+import { formatDateSpan, joinDetails } from '../../i18n/formatters';
 import { getErrorMessage } from '../../services/errorService';
 import { countRecords, findMatchingChild } from '../../utils/import/importPreview';
 import AppText from '../common/AppText';
@@ -51,7 +50,7 @@ export default function ImportPreview({ state, onImport, onCancel }) {
           <AppText size="heading" weight="bold">
             {t('import.recordCount', { count: recordCount })}
           </AppText>
-          <AppText>{describeDateRange(preview)}</AppText>
+          <AppText>{formatDateSpan(preview.firstDate, preview.lastDate)}</AppText>
         </View>
         <ImportCounts records={preview.records} />
         <AppText size="small" color="textMuted">

@@ -26,16 +26,16 @@ const FEATURES = [
   settingsRoutes,
 ];
 
-const collect = (name) => FEATURES.flatMap((feature) => feature[name] ?? []);
+const collectEntries = (name) => FEATURES.flatMap((feature) => feature[name] ?? []);
 
 function MoreTab() {
-  return <MoreScreen links={collect('moreLinks')} />;
+  return <MoreScreen links={collectEntries('moreLinks')} />;
 }
 
 export const TABS = [
-  ...collect('tabs'),
+  ...collectEntries('tabs'),
   { name: 'More', titleKey: 'more.title', icon: 'grid', component: MoreTab },
 ];
-export const SCREENS = Object.assign({}, ...collect('screens'));
-export const SHEETS = Object.assign({}, ...collect('sheets'));
-export const WATCHERS = collect('watchers');
+export const SCREENS = Object.assign({}, ...collectEntries('screens'));
+export const SHEETS = Object.assign({}, ...collectEntries('sheets'));
+export const WATCHERS = collectEntries('watchers');

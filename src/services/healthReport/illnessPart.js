@@ -1,9 +1,8 @@
 import i18next from '../../i18n';
-import { formatDate, formatTime, joinDetails } from '../../i18n/formatters';
+import { formatDate, formatDateSpan, formatTime, joinDetails } from '../../i18n/formatters';
 import {
   describeIllnessSummary,
   describeTemperatureChart,
-  formatDateSpan,
   formatSymptoms,
   formatTemperature,
   TEMPERATURE_CHART_FORMATTERS,

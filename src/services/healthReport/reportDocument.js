@@ -1,7 +1,12 @@
 import i18next from '../../i18n';
 import { getAllergenName } from '../../i18n/careText';
-import { formatAge, formatDate, joinDetails, joinList } from '../../i18n/formatters';
-import { formatDateSpan } from '../../i18n/healthText';
+import {
+  formatAge,
+  formatDate,
+  formatDateSpan,
+  joinDetails,
+  joinList,
+} from '../../i18n/formatters';
 import { html } from '../../utils/html';
 import { createPdfDocument } from '../../utils/pdfDocument';
 import { renderGrowthPart } from './growthPart';

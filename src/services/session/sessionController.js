@@ -47,8 +47,8 @@ function watchMembership(uid, onMembership) {
 /** Follows the signed-in user and their family, one transition at a time. Returns a stop function. */
 export function startSessionController() {
   const { backend, network } = getServices();
-  const limitToOne = pLimit(1);
-  const runTransition = (transition) => limitToOne(transition).catch(logError);
+  const runExclusively = pLimit(1);
+  const runTransition = (transition) => runExclusively(transition).catch(logError);
   let stopWatchingMembership = null;
 
   runTransition(restoreLastSession);
@@ -71,7 +71,7 @@ export function startSessionController() {
     unsubscribeFromUid();
     unsubscribeFromNetwork();
     stopWatchingMembership?.();
-    limitToOne.clearQueue();
+    runExclusively.clearQueue();
     closeFamilySession();
     useSessionStore.setState(useSessionStore.getInitialState(), true);
   };

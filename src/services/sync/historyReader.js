@@ -1,4 +1,5 @@
 import {
+  ALL_TIME,
   doRangesOverlap,
   getPartitionRange,
   getTimeField,
@@ -28,7 +29,7 @@ export function createHistoryReader({ store, cache, view }) {
      * Reads the records in `range`, in no particular order, without keeping them in memory.
      * `isComplete` is false while part of the range has not reached this phone.
      */
-    async readRange(collection, range = { from: 0, to: Infinity }) {
+    async readRange(collection, range = ALL_TIME) {
       const { cacheVersion } = cache.getMetadata();
       const timeField = getTimeField(collection);
       const keys = listKeys(collection).filter((key) =>

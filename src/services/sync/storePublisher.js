@@ -23,7 +23,7 @@ function canShowFamily(partitions, incompleteKeys) {
 
 /** Returns a function that copies the engine's state to `store`, given the changed partitions. */
 export function createStorePublisher({ store, cache, queue, view, isRefused }) {
-  return function publish(changedKeys = []) {
+  return function publishState(changedKeys = []) {
     const state = store.getState();
     const keepIfEqual = (name, value) => (isEqual(state[name], value) ? state[name] : value);
     const partitions = { ...state.partitions };

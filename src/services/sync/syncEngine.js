@@ -34,7 +34,7 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
   const queue = createOperationQueue({ storage, onChange: handleChange, onStorageError });
   const cache = createDocumentCache({ storage, onChange: handleChange, onStorageError });
   const view = createRecordView({ cache, queue, isRefused });
-  const publish = createStorePublisher({ store, cache, queue, view, isRefused });
+  const publishState = createStorePublisher({ store, cache, queue, view, isRefused });
   const uploader = createUploader({ queue, send: sendOperation, onRefusalChange: handleChange });
   const downloader = createDownloader({
     remote,
@@ -54,7 +54,7 @@ export function createSyncEngine({ familyId, remote, storage, files, store, crea
 
   function handleChange(changedKeys) {
     if (isOpen) {
-      publish(changedKeys);
+      publishState(changedKeys);
       repairPartitions();
     }
   }

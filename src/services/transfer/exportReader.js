@@ -2,15 +2,13 @@ import { selectIsRangeComplete, selectRecords } from '../../stores/familyDataSel
 import { useFamilyDataStore } from '../../stores/familyDataStore';
 import { listPhotoParts, listRecordParts } from '../../utils/export/archiveParts';
 import { getPhotoId } from '../../utils/memories';
-import { doRangesOverlap, getTimeField } from '../../utils/partitions';
+import { ALL_TIME, doRangesOverlap, getTimeField } from '../../utils/partitions';
 import { readPhotoBase64 } from '../photos/photoFiles';
 import { getSyncEngine } from '../session/familySession';
 import { TIME_SERIES_COLLECTIONS } from '../sync/syncedCollections';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
 // An export is a list of steps `{ collection, read }`. `read` resolves to `{ records, isComplete }`.
-
-const ALL_TIME = { from: 0, to: Infinity };
 
 /** Returns whether this phone has every record of the family, apart from photos. */
 export function selectHasAllRecords(state) {

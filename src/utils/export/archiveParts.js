@@ -1,6 +1,6 @@
 import { MONTHS_PER_EXPORT_FILE, PHOTOS_PER_EXPORT_FILE } from '../../constants/transfer';
 import { getPhotoId, sortMemories } from '../memories';
-import { getUtcMonth } from '../partitions';
+import { ALL_TIME, getUtcMonth } from '../partitions';
 
 // A part describes one JSON file: `{ content, number, count }`, where `number` counts from 1 to
 // `count` among the parts with the same `content`, 'records' or 'photos'.
@@ -18,7 +18,7 @@ export function listRecordParts(monthRanges) {
   const monthStarts = [...new Set(monthRanges.map(({ from }) => from))].sort((a, b) => a - b);
   const chunks = splitIntoChunks(monthStarts, MONTHS_PER_EXPORT_FILE);
   if (chunks.length <= 1) {
-    return [{ content: 'records', number: 1, count: 1, range: { from: 0, to: Infinity } }];
+    return [{ content: 'records', number: 1, count: 1, range: ALL_TIME }];
   }
   return chunks.map((chunk, index) => ({
     content: 'records',

@@ -66,8 +66,8 @@ test.each([
 });
 
 test('offline, the analysis runs on the cache and is labelled as not saved', async () => {
-  const { callFunction, setWorld } = await renderPlan();
-  await setWorld({ isConnected: false });
+  const { callFunction, setEnvironment } = await renderPlan();
+  await setEnvironment({ isConnected: false });
   await press('Analyze these nights');
   expect(getAnalysisCard()).toHaveTextContent(/^Not saved.*from 8 h 10 min to 9 h 40 min/);
   expect(callFunction).not.toHaveBeenCalled();

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createServerError } from '../../../../test/support/memoryServer';
 import { press, renderApp } from '../../../../test/support/renderApp';
 
-const renderSignIn = (world) => renderApp({ world: { uid: null, familyId: null, ...world } });
+const renderSignIn = (environment) =>
+  renderApp({ environment: { uid: null, familyId: null, ...environment } });
 
 test('shows the medical disclaimer', async () => {
   await renderSignIn();
@@ -20,8 +21,8 @@ test('a user without a family goes to Family Setup', async () => {
 });
 
 test('a member goes to Home', async () => {
-  const { family, setWorld } = await renderSignIn();
-  await setWorld({ uid: family.mioId, familyId: family.id });
+  const { family, setEnvironment } = await renderSignIn();
+  await setEnvironment({ uid: family.mioId, familyId: family.id });
   expect(screen.getByRole('button', { name: /^Log diaper/ })).toBeOnTheScreen();
 });
 
@@ -43,6 +44,6 @@ test('a cancelled prompt shows no error', async () => {
 });
 
 test('a new phone without a network says that it needs one', async () => {
-  await renderApp({ world: { isConnected: false } });
+  await renderApp({ environment: { isConnected: false } });
   expect(screen.getByText(/^Connect to the internet once/)).toBeOnTheScreen();
 });

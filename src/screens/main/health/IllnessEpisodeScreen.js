@@ -10,8 +10,7 @@ import TemperatureCard from '../../../components/health/TemperatureCard';
 import { HEALTH_ICONS } from '../../../constants/health';
 import { useIllnessItems } from '../../../hooks/useHealthRecords';
 import { useRecord } from '../../../hooks/useRecords';
-import { joinDetails } from '../../../i18n/formatters';
-import { formatDateSpan } from '../../../i18n/healthText';
+import { formatDateSpan, joinDetails } from '../../../i18n/formatters';
 import { listTemperatures } from '../../../utils/illness';
 
 /** An earlier episode's entries and medicine doses, in the order in which they happened. */

@@ -35,7 +35,7 @@ function PickStep({ flow }) {
 
 function ParsingStep({ flow }) {
   const { t } = useTranslation();
-  const action = { label: t('common.cancel'), onPress: flow.reset };
+  const action = { label: t('common.cancel'), onPress: flow.resetFlow };
   return (
     <ProgressCard title={t('import.parsing')} progress={flow.state.progress} action={action} />
   );
@@ -44,13 +44,13 @@ function ParsingStep({ flow }) {
 function PreviewStep({ flow }) {
   const { t } = useTranslation();
   return countRecords(flow.state.preview.records) > 0 ? (
-    <ImportPreview state={flow.state} onImport={flow.startUpload} onCancel={flow.reset} />
+    <ImportPreview state={flow.state} onImport={flow.startUpload} onCancel={flow.resetFlow} />
   ) : (
     <EmptyState
       icon="file-search-outline"
       title={t('import.noRecordsTitle')}
       message={t('import.noRecordsMessage')}
-      action={{ label: t('import.chooseAgain'), onPress: flow.reset }}
+      action={{ label: t('import.chooseAgain'), onPress: flow.resetFlow }}
     />
   );
 }
@@ -68,7 +68,7 @@ function UploadingStep({ flow }) {
 }
 
 function SummaryStep({ flow }) {
-  return <ImportSummary state={flow.state} onRestart={flow.reset} />;
+  return <ImportSummary state={flow.state} onRestart={flow.resetFlow} />;
 }
 
 const STEPS = {

@@ -10,11 +10,11 @@ import {
   typeText,
 } from '../../../../test/support/renderApp';
 
-async function renderSetup(option, world) {
+async function renderSetup(option, environment) {
   const app = await renderApp({
     hasPartner: false,
     records: { children: [] },
-    world: { familyId: null, ...world },
+    environment: { familyId: null, ...environment },
   });
   await press(option);
   return app;
@@ -30,10 +30,10 @@ describe('creating a family', () => {
   });
 
   test('leads to Child Add, with the invitation behind it', async () => {
-    const { family, setWorld } = await renderSetup(/Create a family/);
+    const { family, setEnvironment } = await renderSetup(/Create a family/);
     await typeText('Your name', 'Mio');
     await press('Create family');
-    await setWorld({ familyId: family.id });
+    await setEnvironment({ familyId: family.id });
     await advanceTime();
     expect(screen.getByRole('heading', { name: 'Add a child' })).toBeOnTheScreen();
     await press('Close');

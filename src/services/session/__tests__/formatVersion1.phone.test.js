@@ -24,7 +24,7 @@ function renderStoredApp({ isConnected }) {
   return renderApp({
     family: FAMILY,
     storage: createMemoryStorage(entries),
-    world: { isConnected },
+    environment: { isConnected },
   });
 }
 

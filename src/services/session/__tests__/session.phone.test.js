@@ -28,8 +28,8 @@ describe.each([
   ['an account deletion', { familyId: null, deletionScope: 'account' }],
 ])('%s', (_name, change) => {
   test('empties the stores, cancels reminders and removes exports', async () => {
-    const { services, setWorld } = await renderWithLocalData();
-    await setWorld(change);
+    const { services, setEnvironment } = await renderWithLocalData();
+    await setEnvironment(change);
     expect(useFamilyDataStore.getState()).toEqual(useFamilyDataStore.getInitialState());
     expect(services.push).toMatchObject({ scheduled: [], dismissCount: 1 });
     expect(services.sharing.clearExports).toHaveBeenCalled();
@@ -39,30 +39,30 @@ describe.each([
 describe('after signing out', () => {
   test('only the queue remains in storage', async () => {
     const app = await renderWithLocalData();
-    await app.setWorld({ uid: null });
+    await app.setEnvironment({ uid: null });
     expect(listUserKeys(app)).toEqual([expect.stringContaining('/queue/')]);
   });
 
   test('the same parent’s next sign-in sends the queue', async () => {
-    const { server, family, setWorld } = await renderWithLocalData();
-    await setWorld({ uid: null });
+    const { server, family, setEnvironment } = await renderWithLocalData();
+    await setEnvironment({ uid: null });
     server.onOperation = () => {};
-    await setWorld({ uid: family.mioId });
+    await setEnvironment({ uid: family.mioId });
     expect(server.list('careEvents')).toMatchObject([{ type: 'diaper', loggerId: family.mioId }]);
   });
 
   test('another person neither sees nor sends the queue', async () => {
-    const { server, family, setWorld } = await renderWithLocalData();
-    await setWorld({ uid: null });
+    const { server, family, setEnvironment } = await renderWithLocalData();
+    await setEnvironment({ uid: null });
     server.onOperation = () => {};
-    await setWorld({ uid: family.kenId });
+    await setEnvironment({ uid: family.kenId });
     expect(screen.getByText('No records today — tap a button to start.')).toBeOnTheScreen();
     expect(server.list('careEvents')).toEqual([]);
   });
 
   test('a partly cleared cache is downloaded again at the next sign-in', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-    const { server, services, family, setWorld } = await renderApp();
+    const { server, services, family, setEnvironment } = await renderApp();
     const { multiRemove } = services.storage;
     services.storage.multiRemove = async (keys) => {
       const childKeys = keys.filter((key) => key.includes('/children/'));
@@ -71,33 +71,33 @@ describe('after signing out', () => {
         throw new Error('multiRemove was interrupted.');
       }
     };
-    await setWorld({ uid: null });
+    await setEnvironment({ uid: null });
     services.storage.multiRemove = multiRemove;
     const fetchDocuments = jest.spyOn(server.remote, 'fetchDocuments');
-    await setWorld({ uid: family.mioId });
+    await setEnvironment({ uid: family.mioId });
     expect(fetchDocuments).toHaveBeenCalledWith('children', null);
     warn.mockRestore();
   });
 
   test('a restart opens Sign-in', async () => {
-    const { setWorld, restartApp } = await renderApp();
-    await setWorld({ uid: null });
+    const { setEnvironment, restartApp } = await renderApp();
+    await setEnvironment({ uid: null });
     await restartApp();
     expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
   });
 
   test('the phone’s preferences remain in storage', async () => {
     const storage = createMemoryStorage();
-    const { setWorld } = await renderApp({ storage });
+    const { setEnvironment } = await renderApp({ storage });
     await applyChange(() => usePreferencesStore.setState({ theme: 'dark' }));
-    await setWorld({ uid: null });
+    await setEnvironment({ uid: null });
     expect(JSON.parse(storage.values.get('futaba/preferences')).theme).toBe('dark');
   });
 
   test('the loading screen counts the queue before another sign-out', async () => {
-    const { family, setWorld } = await renderWithLocalData();
-    await setWorld({ uid: null, isConnected: false });
-    await setWorld({ uid: family.mioId });
+    const { family, setEnvironment } = await renderWithLocalData();
+    await setEnvironment({ uid: null, isConnected: false });
+    await setEnvironment({ uid: family.mioId });
     await press('Sign out');
     expect(screen.getByText(/^1 record hasn’t been sent/)).toBeOnTheScreen();
   });
@@ -106,24 +106,24 @@ describe('after signing out', () => {
 describe('after leaving', () => {
   test('storage keeps nothing, and a toast counts the dropped records', async () => {
     const app = await renderWithLocalData();
-    await app.setWorld({ familyId: null });
+    await app.setEnvironment({ familyId: null });
     expect(listUserKeys(app)).toEqual([]);
     expect(screen.getByText(/^1 unsent change was removed/)).toBeOnTheScreen();
   });
 
   test('an open dialog closes', async () => {
-    const { setWorld } = await renderApp();
+    const { setEnvironment } = await renderApp();
     await openRoute('Settings');
     await press(/^Replace family ID/);
-    await setWorld({ familyId: null });
+    await setEnvironment({ familyId: null });
     expect(screen.queryByText('Replace the family ID?')).not.toBeOnTheScreen();
   });
 
   test('a failed clean-up does not keep the next family from opening', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-    const { services, setWorld } = await renderApp();
+    const { services, setEnvironment } = await renderApp();
     services.sharing.clearExports.mockRejectedValue(new Error('The directory is locked.'));
-    await setWorld({ familyId: 'next-family' });
+    await setEnvironment({ familyId: 'next-family' });
     expect(useSessionStore.getState()).toMatchObject({
       status: 'inFamily',
       familyId: 'next-family',
@@ -134,13 +134,13 @@ describe('after leaving', () => {
 
 test('a phone that missed the account’s deletion clears everything and signs out', async () => {
   const app = await renderWithLocalData();
-  await app.setWorld({ familyId: null, hasProfile: false });
+  await app.setEnvironment({ familyId: null, hasProfile: false });
   expect(listUserKeys(app)).toEqual([]);
   expect(useSessionStore.getState().status).toBe('signedOut');
 });
 
 test('a new account without a profile opens Family Setup', async () => {
-  await renderApp({ world: { familyId: null, hasProfile: false } });
+  await renderApp({ environment: { familyId: null, hasProfile: false } });
   expect(screen.getByRole('heading', { name: 'Set up your family' })).toBeOnTheScreen();
 });
 

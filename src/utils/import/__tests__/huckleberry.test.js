@@ -119,7 +119,7 @@ describe('a file that was saved again', () => {
     TEXT.replace(/(\d{4})-(\d\d)-(\d\d) (\d\d):(\d\d)/g, (_text, ...parts) =>
       format(...parts.slice(0, 5).map(Number)),
     );
-  const pad = (value) => String(value).padStart(2, '0');
+  const padNumber = (value) => String(value).padStart(2, '0');
   const toSerial = (y, m, d, h, min) => Date.UTC(y, m - 1, d, h, min) / 86_400_000 + 25_569;
 
   test.each([
@@ -130,14 +130,18 @@ describe('a file that was saved again', () => {
     ['a repeated header', `${TEXT}${HUCKLEBERRY_HEADER}\n`],
     ['reordered columns', Papa.unparse(TABLE.map((row) => row.toReversed()))],
     ['a Logged By column', Papa.unparse(TABLE.map((row) => [...row, 'Logged By']))],
-    ['2025/5/14 9:00', respellDates((y, m, d, h, min) => `${y}/${m}/${d} ${h}:${pad(min)}`)],
-    ['2025年5月14日', respellDates((y, m, d, h, min) => `${y}年${m}月${d}日 ${h}:${pad(min)}`)],
-    ['14.5.2025', respellDates((y, m, d, h, min) => `${d}.${m}.${y} ${h}:${pad(min)}:00`)],
-    ['14-May-25', respellDates((_y, _m, d, h, min) => `${d}-May-25 ${h}:${pad(min)}`)],
+    ['2025/5/14 9:00', respellDates((y, m, d, h, min) => `${y}/${m}/${d} ${h}:${padNumber(min)}`)],
+    [
+      '2025年5月14日',
+      respellDates((y, m, d, h, min) => `${y}年${m}月${d}日 ${h}:${padNumber(min)}`),
+    ],
+    ['14.5.2025', respellDates((y, m, d, h, min) => `${d}.${m}.${y} ${h}:${padNumber(min)}:00`)],
+    ['14-May-25', respellDates((_y, _m, d, h, min) => `${d}-May-25 ${h}:${padNumber(min)}`)],
     [
       '5/14/25 9:00 AM',
       respellDates(
-        (_y, m, d, h, min) => `${m}/${d}/25 ${h % 12 || 12}:${pad(min)} ${h < 12 ? 'A' : 'P'}M`,
+        (_y, m, d, h, min) =>
+          `${m}/${d}/25 ${h % 12 || 12}:${padNumber(min)} ${h < 12 ? 'A' : 'P'}M`,
       ),
     ],
     ['serial dates', respellDates((...parts) => toSerial(...parts).toFixed(6))],

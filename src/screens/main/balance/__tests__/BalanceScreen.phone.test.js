@@ -40,8 +40,8 @@ describe('states', () => {
   });
 
   test("offline, it says that the partner's records may be missing", async () => {
-    const { setWorld } = await renderBalance(listSharedChores);
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderBalance(listSharedChores);
+    await setEnvironment({ isConnected: false });
     expect(screen.getByText(/Ken’s latest records may be missing/)).toBeOnTheScreen();
   });
 

@@ -63,8 +63,8 @@ describe('editing', () => {
   });
 
   test('an offline edit shows as pending', async () => {
-    const { setWorld } = await openEvent({ type: 'diaper' });
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await openEvent({ type: 'diaper' });
+    await setEnvironment({ isConnected: false });
     await press('Dirty', 'radio');
     await press('Save');
     expect(queryTimelineRows()[0]).toHaveTextContent(/Dirty.*Pending/);

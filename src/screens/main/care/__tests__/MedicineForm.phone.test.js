@@ -114,8 +114,8 @@ describe('last dose', () => {
   });
 
   test('an offline phone says that it may not know', async () => {
-    const { setWorld } = await openForm();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await openForm();
+    await setEnvironment({ isConnected: false });
     await typeName('Cough syrup');
     expect(screen.getByText(/^This phone is offline and may not know/)).toBeOnTheScreen();
     expect(screen.queryByText('No dose is logged under this name')).toBeNull();

@@ -75,8 +75,8 @@ describe('logging', () => {
   });
 
   test('an offline log is marked as pending', async () => {
-    const { setWorld } = await renderChores();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderChores();
+    await setEnvironment({ isConnected: false });
     await press(/^Log Laundry/);
     await press('Log chore');
     expect(getLogRows()[0]).toHaveTextContent(/Laundry.*Pending/);

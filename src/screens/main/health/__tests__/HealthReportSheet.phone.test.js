@@ -39,8 +39,8 @@ test('the default is the selected child’s last month, with medicine doses', as
 });
 
 test('a longer period reads older doses from the cache while offline', async () => {
-  const { sharePdf, setWorld } = await openSheet();
-  await setWorld({ isConnected: false });
+  const { sharePdf, setEnvironment } = await openSheet();
+  await setEnvironment({ isConnected: false });
   await press('Since birth', 'radio');
   await press('Share PDF');
   expect(sharePdf.mock.calls[0][0].html).toContain('Old ointment');

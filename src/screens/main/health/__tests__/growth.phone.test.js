@@ -134,8 +134,8 @@ describe('the form', () => {
   });
 
   test('an entry saved offline is listed as pending', async () => {
-    const { setWorld } = await openForm();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await openForm();
+    await setEnvironment({ isConnected: false });
     await typeText('Height', '62');
     await press('Save');
     expect(getRows('growth-entry')[0]).toHaveTextContent(/62.0 cm.*Pending/);

@@ -25,7 +25,7 @@ describe('the section', () => {
   test('the chart opens on the range of the latest episode', async () => {
     await renderIllness([buildIllnessEntry(NOW - 4 * DAY_MS, { tempC: 38.5 })]);
     expect(
-      screen.getByRole('img', { name: 'Temperature chart, 4 Jun 2025 – 10 Jun 2025' }),
+      screen.getByRole('img', { name: 'Temperature chart, 4 Jun – 10 Jun 2025' }),
     ).toBeOnTheScreen();
   });
 

@@ -137,7 +137,7 @@ describe('scheduling', () => {
     ['signing out', { uid: null }],
     ['leaving the family', { familyId: null }],
   ])('a reschedule in flight adds nothing after %s', async (_name, change) => {
-    const { push, setWorld } = await renderWithPermission();
+    const { push, setEnvironment } = await renderWithPermission();
     const { schedule } = push;
     let finishSchedule;
     push.schedule = jest.fn((notification) =>
@@ -145,7 +145,7 @@ describe('scheduling', () => {
     );
     await returnToForeground();
 
-    await setWorld(change);
+    await setEnvironment(change);
     await applyChange(finishSchedule);
 
     expect(push.schedule).toHaveBeenCalledTimes(1);

@@ -43,8 +43,8 @@ describe('choosing a day', () => {
   });
 
   test('the picker opens an imported day in a month that is not loaded, offline', async () => {
-    const { setWorld } = await renderCareEvents([{ ...OLD_BOTTLE, importId: 'import-1' }]);
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderCareEvents([{ ...OLD_BOTTLE, importId: 'import-1' }]);
+    await setEnvironment({ isConnected: false });
     await openRoute('History');
     await pickDate('Date', '2024-12-24T00:00');
     expect(screen.getByText('Tue 24 Dec 2024')).toBeOnTheScreen();

@@ -109,8 +109,8 @@ describe('adding', () => {
   });
 
   test('a memory added offline is marked as pending', async () => {
-    const { setWorld } = await renderMemories();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderMemories();
+    await setEnvironment({ isConnected: false });
     await press('First smile');
     await press('Save');
     expect(getCards()[0]).toHaveTextContent(/Pending/);

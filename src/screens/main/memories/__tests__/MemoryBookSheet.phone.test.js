@@ -154,8 +154,10 @@ describe('gaps', () => {
   const notUploadedRecords = (ids) => ({ ...createPhotoRecords(createJpegs(2))(ids), photos: [] });
 
   test('cached photos are printed offline without a question', async () => {
-    const { setWorld, getHtml } = await openBook({ records: createPhotoRecords(createJpegs(2)) });
-    await setWorld({ isConnected: false });
+    const { setEnvironment, getHtml } = await openBook({
+      records: createPhotoRecords(createJpegs(2)),
+    });
+    await setEnvironment({ isConnected: false });
     await press('Create PDF');
     expect(getHtml().match(/<img/g)).toHaveLength(3);
   });

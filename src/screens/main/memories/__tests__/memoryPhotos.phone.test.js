@@ -74,10 +74,10 @@ describe('adding a photo', () => {
     app.server.onOperation = () => new Promise(() => {});
     await choosePhoto();
     await press('Save');
-    await app.setWorld({ uid: null });
+    await app.setEnvironment({ uid: null });
     expect(listFiles(app)).toEqual([expect.stringMatching(/^queue\//)]);
 
-    await app.setWorld({ uid: app.family.mioId });
+    await app.setEnvironment({ uid: app.family.mioId });
     await advanceTime();
     await openRoute('Memories');
     expect(queryPhoto()).toBeOnTheScreen();
@@ -184,18 +184,20 @@ describe('the partner’s photo', () => {
   });
 
   test('is reported as missing offline, and downloads after a reconnect', async () => {
-    const { server, family, setWorld } = await renderWithPhoto('kenId', { isUploaded: false });
-    await setWorld({ isConnected: false });
+    const { server, family, setEnvironment } = await renderWithPhoto('kenId', {
+      isUploaded: false,
+    });
+    await setEnvironment({ isConnected: false });
     server.put('photos', buildPhoto({ id: 'old', createdBy: family.kenId }));
     expect(screen.getByText(/This photo isn’t on this phone/)).toBeOnTheScreen();
 
-    await setWorld({ isConnected: true });
+    await setEnvironment({ isConnected: true });
     expect(queryPhoto()).toBeOnTheScreen();
   });
 
   test('shows offline after a restart once it is cached', async () => {
-    const { setWorld, restartApp } = await renderWithPhoto('kenId');
-    await setWorld({ isConnected: false });
+    const { setEnvironment, restartApp } = await renderWithPhoto('kenId');
+    await setEnvironment({ isConnected: false });
     await restartApp();
     await openRoute('Memories');
     expect(queryPhoto()).toBeOnTheScreen();
@@ -220,7 +222,7 @@ describe('the partner’s photo', () => {
   });
 
   test.each([
-    ['a sign-out', (app) => app.setWorld({ uid: null })],
+    ['a sign-out', (app) => app.setEnvironment({ uid: null })],
     [
       'the memory’s deletion',
       (app) => applyChange(() => app.server.update('memories', 'giggle', { deleted: true })),

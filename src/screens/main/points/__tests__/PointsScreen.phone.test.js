@@ -75,8 +75,8 @@ describe('balances', () => {
   });
 
   test('the points of unsent logs are pending, without those that were undone', async () => {
-    const { setWorld } = await renderApp();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderApp();
+    await setEnvironment({ isConnected: false });
     await press(/^Log diaper/);
     await press(/^Log bottle/);
     await press('Undo');
@@ -201,8 +201,8 @@ describe('rewards', () => {
   });
 
   test('a reward that the server does not have yet cannot be redeemed', async () => {
-    const { setWorld } = await renderWithReward(100);
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderWithReward(100);
+    await setEnvironment({ isConnected: false });
     await openCake();
     await press('100 pt');
     await press('Save');
@@ -245,8 +245,8 @@ describe('redeeming', () => {
   });
 
   test('offline, it says that a connection is needed', async () => {
-    const { setWorld } = await renderWithReward(50);
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderWithReward(50);
+    await setEnvironment({ isConnected: false });
     await redeemCake();
     expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
   });

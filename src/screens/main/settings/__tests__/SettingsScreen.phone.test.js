@@ -81,8 +81,8 @@ describe('profile', () => {
   });
 
   test('an offline edit shows as pending', async () => {
-    const { setWorld } = await renderProfile();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderProfile();
+    await setEnvironment({ isConnected: false });
     await typeText('Your name', 'Mama');
     await press('Save');
     expect(
@@ -155,8 +155,8 @@ describe('family ID', () => {
   });
 
   test('Replace says that it needs a connection', async () => {
-    const { setWorld } = await renderSettings();
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderSettings();
+    await setEnvironment({ isConnected: false });
     await press(/^Replace family ID/);
     await press('Replace');
     expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();

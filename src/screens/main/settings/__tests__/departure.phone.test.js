@@ -101,8 +101,8 @@ describe.each([
   });
 
   test('is disabled offline, and says why', async () => {
-    const { setWorld } = await renderRoute(routeName);
-    await setWorld({ isConnected: false });
+    const { setEnvironment } = await renderRoute(routeName);
+    await setEnvironment({ isConnected: false });
     expect(screen.getByRole('button', { name: label })).toBeDisabled();
     expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
   });
@@ -145,7 +145,7 @@ describe('provider revocation', () => {
 });
 
 test('a user without a family deletes the account from Family Setup', async () => {
-  const { services } = await renderApp({ world: { familyId: null } });
+  const { services } = await renderApp({ environment: { familyId: null } });
   services.backend.callFunction.mockResolvedValue(COMPLETE_STEP);
   await press(DELETE_LABEL);
   expect(screen.queryByText('Export your records first')).not.toBeOnTheScreen();
@@ -160,9 +160,9 @@ describe('a pending deletion', () => {
   const PARTIAL_STEP = { deletedCount: 2000, isComplete: false };
 
   /** Starts the app during a deletion. Each of `steps` answers one call, and later calls hang. */
-  function renderPendingDeletion(steps, world) {
+  function renderPendingDeletion(steps, environment) {
     return renderApp({
-      world: { familyId: null, deletionScope: 'account', ...world },
+      environment: { familyId: null, deletionScope: 'account', ...environment },
       prepare: ({ services }) =>
         services.backend.callFunction.mockImplementation(async () =>
           (steps.shift() ?? waitForever)(),
@@ -185,9 +185,11 @@ describe('a pending deletion', () => {
   });
 
   test('waits while offline, and continues after reconnecting', async () => {
-    const { setWorld } = await renderPendingDeletion([() => PARTIAL_STEP], { isConnected: false });
+    const { setEnvironment } = await renderPendingDeletion([() => PARTIAL_STEP], {
+      isConnected: false,
+    });
     expect(screen.getByText(/Deleting continues as soon as/)).toBeOnTheScreen();
-    await setWorld({ isConnected: true });
+    await setEnvironment({ isConnected: true });
     expect(screen.getByText('2,000 records deleted so far')).toBeOnTheScreen();
   });
 
@@ -202,18 +204,18 @@ describe('a pending deletion', () => {
   });
 
   test('of an account ends on Sign-in', async () => {
-    const { setWorld } = await renderPendingDeletion([() => COMPLETE_STEP]);
-    await setWorld({ deletionScope: null, hasProfile: false });
+    const { setEnvironment } = await renderPendingDeletion([() => COMPLETE_STEP]);
+    await setEnvironment({ deletionScope: null, hasProfile: false });
     expect(screen.getByText('Your account and data have been deleted.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
   });
 
   test('of a family ends on Family Setup', async () => {
-    const { setWorld } = await renderPendingDeletion([() => COMPLETE_STEP], {
+    const { setEnvironment } = await renderPendingDeletion([() => COMPLETE_STEP], {
       deletionScope: 'family',
     });
     expect(screen.getByRole('heading', { name: 'Deleting family data' })).toBeOnTheScreen();
-    await setWorld({ deletionScope: null });
+    await setEnvironment({ deletionScope: null });
     expect(screen.getByRole('heading', { name: 'Set up your family' })).toBeOnTheScreen();
   });
 });

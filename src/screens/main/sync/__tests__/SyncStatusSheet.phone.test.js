@@ -12,8 +12,8 @@ async function logRefusedDiaper() {
 }
 
 test('Home counts the records that wait for a connection', async () => {
-  const { setWorld } = await renderApp();
-  await setWorld({ isConnected: false });
+  const { setEnvironment } = await renderApp();
+  await setEnvironment({ isConnected: false });
   await press(/^Log diaper/);
   await press(/^Log bath/);
   expect(screen.getByRole('button', { name: 'Offline (2 pending)' })).toBeOnTheScreen();

@@ -80,8 +80,8 @@ describe('the JSON file', () => {
   });
 
   test('has a record that was logged offline', async () => {
-    const { setWorld, getArchive } = await openExport();
-    await setWorld({ isConnected: false });
+    const { setEnvironment, getArchive } = await openExport();
+    await setEnvironment({ isConnected: false });
     await press('Back');
     await press(/^Log diaper/);
     await openRoute('Export');
@@ -133,8 +133,8 @@ describe('the JSON file', () => {
   });
 
   test('is marked as partial when a photo is out of reach', async () => {
-    const { setWorld, getArchive } = await openExport({ records: buildPhotoRecords(1) });
-    await setWorld({ isConnected: false });
+    const { setEnvironment, getArchive } = await openExport({ records: buildPhotoRecords(1) });
+    await setEnvironment({ isConnected: false });
     await press(/^Photos/);
     await press('Export anyway');
     expect(getArchive()).toMatchObject({ isComplete: false, collections: { photos: [] } });

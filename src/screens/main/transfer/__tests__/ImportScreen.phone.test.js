@@ -62,7 +62,7 @@ describe('the preview', () => {
     const { pickFiles, services } = await openImport();
     await pickFiles(createFile(PIYOLOG_TEXT));
 
-    expect(screen.getByText('30 May 2025 – 31 May 2025')).toBeOnTheScreen();
+    expect(screen.getByText('30 May – 31 May 2025')).toBeOnTheScreen();
     expect(screen.getByLabelText('Sleep: 3')).toBeOnTheScreen();
     expect(screen.getByText(/Asia\/Tokyo/)).toBeOnTheScreen();
     expect(screen.getByText(/vaccination on 30 May 2025 is kept as a note/)).toBeOnTheScreen();
@@ -205,13 +205,13 @@ describe('importing', () => {
   });
 
   test('offline keeps the preview, and continues once online', async () => {
-    const { pickFiles, setWorld } = await openImport();
-    await setWorld({ isConnected: false });
+    const { pickFiles, setEnvironment } = await openImport();
+    await setEnvironment({ isConnected: false });
     await pickFiles(createFile(PIYOLOG_TEXT));
     await press('Import 18 records');
     expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
 
-    await setWorld({ isConnected: true });
+    await setEnvironment({ isConnected: true });
     await press('Continue importing');
     expect(screen.getByText('18 records imported')).toBeOnTheScreen();
   });
