@@ -1,5 +1,6 @@
 import allergenFamilies from '../data/allergenFamilies.json';
 import cautionFoods from '../data/cautionFoods.json';
+import { listFoodWords, splitAllergenNames } from './allergenText';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -74,20 +75,43 @@ function listSingularForms(term) {
   return [term, term.replace(/ies$/, 'y'), term.replace(/es$/, ''), term.replace(/s$/, '')];
 }
 
-/** Returns the `groups` and other `terms` that one normalized allergen name stands for. */
-function resolveAllergenName(name) {
-  const forms = listSingularForms(name).filter(Boolean);
-  const family = allergenFamilies.find(({ names }) =>
+function findFamilies(name) {
+  const forms = listSingularForms(name);
+  return allergenFamilies.filter(({ names }) =>
     normalizeTerms(names).some((familyName) => forms.includes(familyName)),
   );
-  if (family) {
-    return { groups: family.groups, terms: [...forms, ...normalizeTerms(family.otherFoods)] };
-  }
-  const groups = getMatchers()
+}
+
+function findAllergenGroups(name) {
+  return getMatchers()
     .filter(({ category }) => category !== 'choking')
     .filter(({ aliases, exclusions }) => hasMatch(name, aliases, exclusions))
     .map((matcher) => matcher.allergenGroup);
+}
+
+/** Returns the `groups` and other `terms` that one normalized allergen name stands for. */
+function resolveAllergenName(name) {
+  const forms = listSingularForms(name).filter(Boolean);
+  const families = findFamilies(name);
+  if (families.length > 0) {
+    return {
+      groups: families.flatMap(({ groups }) => groups),
+      terms: [...forms, ...families.flatMap(({ otherFoods }) => normalizeTerms(otherFoods))],
+    };
+  }
+  const groups = findAllergenGroups(name);
   return { groups, terms: groups.length > 0 ? [] : forms };
+}
+
+/** Returns `text` normalized, and those of its words that may name further foods. */
+function listAllergenNames(text) {
+  const name = normalizeFoodText(text);
+  if (findFamilies(name).length > 0) {
+    return [name];
+  }
+  // Only the whole name decides the groups, because "soy milk" is not milk.
+  const words = listFoodWords(text).map(normalizeFoodText);
+  return [name, ...words.filter((word) => findAllergenGroups(word).length === 0)];
 }
 
 /** Resolves a group id, or free text that names one or more foods. */
@@ -95,10 +119,7 @@ function resolveAllergen(allergen) {
   if (CAUTION_GROUPS.has(allergen)) {
     return { allergen, groups: [allergen], terms: [] };
   }
-  const resolved = normalizeFoodText(allergen)
-    .replace(/\b(allergy|allergic to)\b|あれるぎー/g, '')
-    .split(/\b(?:and|or)\b|[,、・/&+()]/)
-    .map((name) => resolveAllergenName(name.trim()));
+  const resolved = splitAllergenNames(allergen).flatMap(listAllergenNames).map(resolveAllergenName);
   return {
     allergen,
     groups: resolved.flatMap(({ groups }) => groups),

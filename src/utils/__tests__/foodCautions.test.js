@@ -57,11 +57,36 @@ test.each([
   ['Egg and strawberry', 'Strawberry', 'Egg and strawberry'],
   ['メロン・トマト', 'トマトスープ', 'メロン・トマト'],
   ['トマトアレルギー', 'トマト', 'トマトアレルギー'],
+  ['魚介類', 'えび', 'shrimp'],
+  ['柑橘類', 'オレンジ', 'orange'],
 ])('the free-text allergen %s matches %s', (allergen, food, group) => {
   expect(findChildGroups(food, [allergen])).toContain(group);
 });
 
 test.each([
+  ['マンゴー　メロン', 'マンゴー'],
+  ['マンゴーとメロン', 'メロン'],
+  ['いちごやトマト', 'いちごジャム'],
+  ['とまととめろん', 'トマト'],
+  ['卵 と メロン', 'メロン'],
+  ['キウイ　マンゴー', 'マンゴー'],
+  ['kiwi mango', 'Mango purée'],
+  ['egg fish', 'Tuna'],
+  ['mango.', 'Mango'],
+  ['メロン。', 'メロン'],
+  ['魚介類', 'しらす'],
+  ['Seafood', 'Octopus'],
+])('the typed list %s matches %s', (allergen, food) => {
+  expect(findChildGroups(food, [allergen])).toEqual([allergen]);
+});
+
+test.each([
+  ['Egg white', 'White rice'],
+  ['Soy milk', 'Milk'],
+  ['Sweet potato', 'Sweet corn'],
+  ['Fish eggs', 'Tuna'],
+  ['さといも', 'じゃがいも'],
+  ['卵 と メロン', 'とうふ'],
   ['Eggplant', 'Egg porridge'],
   ['Pea', 'Peach'],
   ['Coconut', 'Almond'],

@@ -1,0 +1,32 @@
+const ALLERGY_WORDS = /\b(allergy|allergic to)\b|アレルギー|あれるぎー/g;
+const NAME_SEPARATOR = /\b(?:and|or)\b|[,、・/&+().。;:]/;
+
+/** A space, or と or や as "and". Beside a single hiragana they are part of a word: さといも. */
+const WORD_SEPARATOR = /\s|(?<=[^ぁ-ん]|..)[とや](?=[^ぁ-ん]|..)/;
+
+/** These describe a food and name none, so "egg white" must not match "white rice". */
+const QUALIFIERS = new Set(
+  [
+    'raw cooked uncooked baked boiled fried dried fresh whole sweet',
+    'white brown black red green yellow',
+    "cow cows cow's goat's fruit meat juice oil powder sauce seed seeds protein product products",
+    'mild severe maybe possible all any only no not a the of to in with',
+  ].flatMap((line) => line.split(' ')),
+);
+
+/** Splits an allergen that a parent typed at its punctuation: "Egg and kiwi" has two names. */
+export function splitAllergenNames(text) {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/’/g, "'")
+    .replace(ALLERGY_WORDS, '')
+    .split(NAME_SEPARATOR);
+}
+
+/** Returns the words of a name that can each be a food, because a name may be a list: "kiwi mango". */
+export function listFoodWords(name) {
+  return name
+    .split(WORD_SEPARATOR)
+    .filter((word) => !/^[ぁ-んa-z]?$/.test(word) && !QUALIFIERS.has(word));
+}
