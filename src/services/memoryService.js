@@ -56,10 +56,7 @@ export function createMemory({ photo, ...values }) {
 
 /** `memory` is the version that the form opened with. Rejects if it has been deleted since. */
 export async function updateMemory(memory, { photo, ...values }) {
-  if (!findMemory(memory.id)) {
-    const error = new Error(`The memory ${memory.id} has been deleted.`);
-    throw Object.assign(error, { details: { reason: 'memoryDeleted' } });
-  }
+  getSyncEngine().assertNotDeleted('memories', memory.id);
   await saveWithPhoto(photo, (photoUri) =>
     changeMemory(memory.id, () =>
       getSyncEngine().updateRecord('memories', memory, { ...values, photoUri }),

@@ -8,6 +8,7 @@ import {
 import { useClock } from '../../hooks/useClock';
 import { useTrainingNights } from '../../hooks/useSleepPlans';
 import { requestConfirmation } from '../../services/dialogService';
+import { showErrorToast } from '../../services/errorService';
 import { endSleepPlan } from '../../services/sleepPlanService';
 import { getCurrentNightDate } from '../../utils/sleepPlans';
 import Banner from '../common/Banner';
@@ -32,8 +33,13 @@ function EndPlanButton({ plan }) {
       confirmLabel: t('sleepTraining.end'),
       isDestructive: false,
     });
-    if (isConfirmed) {
+    if (!isConfirmed) {
+      return;
+    }
+    try {
       endSleepPlan(plan);
+    } catch (error) {
+      showErrorToast(error);
     }
   }
 

@@ -1,5 +1,5 @@
 import { getNextUpdatedAt } from '../../../functions/src/domain/versions';
-import { getDocumentPartitionKey } from '../../utils/partitions';
+import { getDocumentPartitionKey, getTimeField } from '../../utils/partitions';
 import { getChangedFields, pickFields } from './operations';
 
 /** The write methods of the sync engine. Each takes effect in the store before it returns. */
@@ -18,7 +18,18 @@ export function createRecordCommands({ familyId, createId, getNow, findRecord, e
     });
   }
 
+  /** A record of a time series can also be missing because its month is not loaded. */
+  function assertNotDeleted(collection, id) {
+    const record = findRecord(collection, id);
+    if (record ? record.deleted : !getTimeField(collection)) {
+      const error = new Error(`The record ${collection}/${id} has been deleted.`);
+      throw Object.assign(error, { details: { reason: 'recordDeleted' } });
+    }
+  }
+
   return {
+    assertNotDeleted,
+
     /**
      * Returns the new record. `attachment` is `{ field, path }`: the upload reads that file as
      * base64 into `field` and then removes the file.
@@ -30,11 +41,15 @@ export function createRecordCommands({ familyId, createId, getNow, findRecord, e
       return record;
     },
 
-    /** `record` is the version that the user saw. Only the values that differ from it are sent. */
+    /**
+     * `record` is the version that the user saw. Only the values that differ from it are sent.
+     * Throws if the record has been deleted since, so that a form keeps its input.
+     */
     updateRecord(collection, record, values) {
       const fields = getChangedFields(record, values);
       const names = Object.keys(fields);
       if (names.length > 0) {
+        assertNotDeleted(collection, record.id);
         const previousFields = pickFields(record, names);
         enqueueOperation('edit', collection, record, { fields, previousFields });
       }

@@ -165,7 +165,7 @@ describe('an existing memory', () => {
     await applyChange(() => server.update('memories', 'giggle', { deleted: true }));
     await press('Save');
 
-    expect(screen.getByText('This memory was deleted on another phone.')).toBeOnTheScreen();
+    expect(screen.getByText('This record was deleted on another phone.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Description').props.value).toBe('First belly laugh');
   });
 
