@@ -12,6 +12,7 @@ import HistoryFilters, {
 import NoChildScreen from '../../../components/children/NoChildScreen';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useToday } from '../../../hooks/useClock';
+import { useShownDate } from '../../../hooks/useShownDate';
 import { formatDayTitle } from '../../../i18n/historyText';
 
 /** The records of one day. `route.params.date` is the first day shown, by default today. */
@@ -19,7 +20,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
   const child = useSelectedChild();
-  const [date, setDate] = useState(route.params?.date ?? today);
+  const [date, setDate] = useShownDate(route.params?.date);
   const [filters, setFilters] = useState(NO_FILTERS);
 
   if (!child) {

@@ -10,6 +10,7 @@ import PatternCharts from '../../../components/history/PatternCharts';
 import { SPACING } from '../../../constants/theme';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useToday } from '../../../hooks/useClock';
+import { useShownDate } from '../../../hooks/useShownDate';
 import { formatDateSpan } from '../../../i18n/formatters';
 import { DAYS_PER_WEEK, getMonday } from '../../../utils/carePatterns';
 import { addDaysToDate } from '../../../utils/dates';
@@ -30,7 +31,7 @@ export default function PatternsScreen() {
   const today = useToday();
   const child = useSelectedChild();
   const [view, setView] = useState('days');
-  const [date, setDate] = useState(today);
+  const [date, setDate] = useShownDate();
 
   if (!child) {
     return <NoChildScreen title={t('patterns.title')} />;

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
   applyChange,
+  jumpToTime,
   NOW,
   openRoute,
   pickDate,
   press,
   renderApp,
+  typeText,
 } from '../../../../../test/support/renderApp';
 import {
   createBackfillGate,
@@ -150,3 +152,14 @@ test.each(['History', 'Patterns', 'FoodsTried'])(
     expect(screen.getByRole('button', { name: 'Add a child' })).toBeOnTheScreen();
   },
 );
+
+test('left open on today across midnight, it adds a record to the new day', async () => {
+  const { server } = await renderApp({ now: toTokyoInstant('2025-06-30T23:30') });
+  await openRoute('History');
+  await jumpToTime(toTokyoInstant('2025-07-01T03:00'));
+  await press('Add');
+  await press('Medicine');
+  await typeText('Medicine name', 'Syrup');
+  await press('Save');
+  expect(server.list('careEvents')[0].startAt).toBeGreaterThan(toTokyoInstant('2025-07-01T02:59'));
+});
