@@ -1,3 +1,4 @@
+import SelectedChildWatcher from '../../components/children/SelectedChildWatcher';
 import NewFamilyWatcher from '../../components/family/NewFamilyWatcher';
 import SyncAlertWatcher from '../../components/sync/SyncAlertWatcher';
 import CareEventSheet from '../../screens/main/care/CareEventSheet';
@@ -24,5 +25,5 @@ export default {
     ChildPicker: ChildPickerSheet,
     SyncStatus: SyncStatusSheet,
   },
-  watchers: [NewFamilyWatcher, SyncAlertWatcher],
+  watchers: [NewFamilyWatcher, SelectedChildWatcher, SyncAlertWatcher],
 };

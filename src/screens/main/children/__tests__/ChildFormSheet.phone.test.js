@@ -7,6 +7,8 @@ import {
   renderApp,
   typeText,
 } from '../../../../../test/support/renderApp';
+import { buildTestChild } from '../../../../../test/support/factories';
+import { putRecord } from '../../../../../test/support/balanceScreens';
 
 async function fillNewChild({ name = 'Sora', birthDate = '2023-03-01' } = {}) {
   const app = await renderApp({ records: { children: [] } });
@@ -84,4 +86,15 @@ test('an archived child leaves Home and can be restored', async () => {
   await press('Manage children');
   await press('Restore');
   expect(server.find('children', 'hana').archived).toBe(false);
+});
+
+test('a younger child that the partner adds does not replace the shown child', async () => {
+  const app = await renderApp();
+  await putRecord(
+    app,
+    'children',
+    buildTestChild({ id: 'ren', name: 'Ren', birthDate: '2025-06-09' }),
+  );
+  await press(/^Log diaper/);
+  expect(app.server.list('careEvents')).toMatchObject([{ childId: 'hana' }]);
 });
