@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../constants/time';
 import { selectRecord } from '../stores/familyDataSelectors';
 import { useFamilyDataStore } from '../stores/familyDataStore';
 import { useLocalStateStore } from '../stores/localStateStore';
-import { getTimerStatus, MAX_RUN_MS } from '../utils/nursingTimer';
+import { getTimerStatus, hasEditedMinutes, MAX_RUN_MS } from '../utils/nursingTimer';
 import { useLatestCareEvent } from './useCareEvents';
 import { useClock } from './useClock';
 import { useUid } from './useFamily';
@@ -12,7 +12,8 @@ const ONE_TAP_ATTACH_WINDOW_MS = 10 * MINUTE_MS;
 
 /**
  * Returns a child's timer as `{ timer, feed, status, isActive }`. The status is 'running', 'paused',
- * 'forgotten', or 'idle' when there is no timer, its pause has expired or its feed was deleted.
+ * 'forgotten', or 'idle' when there is no timer, its pause has expired, its feed was deleted, or the
+ * minutes of a forgotten one have been entered.
  */
 export function useNursingTimer(childId) {
   const timer = useLocalStateStore((state) => state.nursingTimers?.[childId]);
@@ -20,7 +21,8 @@ export function useNursingTimer(childId) {
   const feed = useFamilyDataStore((state) =>
     status === 'expired' ? undefined : selectRecord(state, 'careEvents', timer.eventId),
   );
-  return feed
+  const isOpen = feed && !(status === 'forgotten' && hasEditedMinutes(feed, timer));
+  return isOpen
     ? { timer, feed, status, isActive: status !== 'forgotten' }
     : { status: 'idle', isActive: false };
 }

@@ -49,6 +49,12 @@ export function getTimedFields({ side, elapsedMs }) {
   return { side, leftMin: toMinutes(elapsedMs.l), rightMin: toMinutes(elapsedMs.r) };
 }
 
+/** Returns whether the minutes of `feed` differ from those that `timer` last saved. */
+export function hasEditedMinutes(feed, timer) {
+  const { leftMin, rightMin } = getTimedFields(timer);
+  return feed.leftMin !== leftMin || feed.rightMin !== rightMin;
+}
+
 /** Returns the chosen `side`, or without one the side that the typed minutes imply. */
 export function inferSide({ side, leftMin, rightMin }) {
   if (side || (!leftMin && !rightMin)) {

@@ -158,6 +158,16 @@ describe('a timer that is not finished', () => {
     expect(server.list('careEvents')).toMatchObject([{ leftMin: 9 }]);
   });
 
+  test("Home stops asking once a forgotten side's time is entered in the record", async () => {
+    const { server } = await startLeftSide();
+    await press('Close');
+    await advanceMinutes(300);
+    await openRoute('CareEvent', { eventId: server.list('careEvents')[0].id });
+    await typeText('Left time', '15');
+    await press('Save');
+    expect(screen.queryByText('The timer was left running')).toBeNull();
+  });
+
   test('a forgotten side is not counted, and Home asks for its time', async () => {
     const { server } = await startLeftSide();
     await advanceMinutes(8);
