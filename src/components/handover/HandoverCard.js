@@ -6,7 +6,6 @@ import { SPACING } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useMembers } from '../../hooks/useFamily';
 import { useHandover } from '../../hooks/useHandover';
-import { useOpenedAt } from '../../hooks/useOpenedAt';
 import { describeHandoverPeriod, listHandoverLines } from '../../i18n/handoverText';
 import { selectPreviewLines } from '../../utils/handover';
 import AppText from '../common/AppText';
@@ -74,9 +73,8 @@ function Handover({ childId, partner, openedAt }) {
 }
 
 /** Summarizes what the partner logged for `child` before the app was opened. */
-export default function HandoverCard({ child }) {
+export default function HandoverCard({ child, openedAt }) {
   const { partner } = useMembers();
-  const openedAt = useOpenedAt();
 
   if (!partner || openedAt === null) {
     return null;

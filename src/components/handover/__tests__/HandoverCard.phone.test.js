@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getRows, putRecord, setAppState } from '../../../../test/support/balanceScreens';
-import { buildCareEvent } from '../../../../test/support/factories';
-import { NOW, press, renderApp } from '../../../../test/support/renderApp';
+import { buildCareEvent, buildTestChild } from '../../../../test/support/factories';
+import { applyChange, NOW, press, renderApp } from '../../../../test/support/renderApp';
 import { MINUTE_MS } from '../../../constants/time';
+import { selectChild } from '../../../services/childService';
 
 const getPastInstant = (minutes) => NOW - minutes * MINUTE_MS;
 const queryCard = () => screen.queryByTestId('handover-card');
@@ -133,4 +134,13 @@ test('Thank sends a thank-you for the handover', async () => {
     { toId: family.kenId, subject: 'handover:hana' },
   ]);
   expect(screen.getByRole('button', { name: 'Thanked Ken' })).toBeOnTheScreen();
+});
+
+test('it is still there after an own log and a switch to a sibling and back', async () => {
+  const app = await renderWithEvents([[60, 'bottle']]);
+  await putRecord(app, 'children', buildTestChild({ id: 'sora', birthDate: '2023-01-01' }));
+  await press(/^Log diaper/);
+  await applyChange(() => selectChild('sora'));
+  await applyChange(() => selectChild('hana'));
+  expect(queryCard()).toBeOnTheScreen();
 });

@@ -11,11 +11,13 @@ import TodayHeader from '../../../components/home/TodayHeader';
 import SleepPredictionCard from '../../../components/sleep/SleepPredictionCard';
 import { useSelectedChild } from '../../../hooks/useChildren';
 import { useToday } from '../../../hooks/useClock';
+import { useOpenedAt } from '../../../hooks/useOpenedAt';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const child = useSelectedChild();
+  const openedAt = useOpenedAt();
   const header = <HomeHeader child={child} />;
 
   if (!child) {
@@ -37,7 +39,7 @@ export default function HomeScreen() {
     >
       <CareGrid child={child} />
       <SleepPredictionCard child={child} />
-      <HandoverCard child={child} />
+      <HandoverCard child={child} openedAt={openedAt} />
       <PairingCard />
       <TodayHeader childId={child.id} today={today} />
     </CareTimeline>
