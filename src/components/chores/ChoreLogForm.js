@@ -17,9 +17,10 @@ export default function ChoreLogForm({ log, children, ...sheetProps }) {
   const { choreTypeId, assigneeId, minutes, at } = log;
   const form = useForm({ defaultValues: { choreTypeId, assigneeId, minutes, at } });
   const { control } = form;
-  const selectedTypeId = useWatch({ control, name: 'choreTypeId' });
+  const [selectedTypeId, selectedId] = useWatch({ control, name: ['choreTypeId', 'assigneeId'] });
   // A saved log keeps an assignee who has left and a type that was removed.
-  const assigneeIds = [...new Set([...members.map(({ id }) => id), assigneeId])];
+  const allowedIds = [...members.map(({ id }) => id), assigneeId];
+  const assigneeIds = [...new Set([...allowedIds, selectedId])];
   const selectableTypes = choreTypes.filter(({ id, archived }) => !archived || id === choreTypeId);
 
   return (
@@ -35,6 +36,7 @@ export default function ChoreLogForm({ log, children, ...sheetProps }) {
           name="assigneeId"
           label={t('chores.fields.assignee')}
           options={assigneeIds.map((uid) => ({ value: uid, label: getParent(uid).name }))}
+          validate={(uid) => allowedIds.includes(uid) || t('chores.assigneeLeft')}
           isRequired
         />
       )}

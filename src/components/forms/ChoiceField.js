@@ -18,13 +18,14 @@ export default function ChoiceField({
   tone,
   isMultiple = false,
   isRequired = false,
+  validate,
   children,
 }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { required: isRequired && t('form.choose', { label }) },
+    rules: { required: isRequired && t('form.choose', { label }), validate },
   });
   const isSelected = (value) => (isMultiple ? field.value.includes(value) : field.value === value);
 

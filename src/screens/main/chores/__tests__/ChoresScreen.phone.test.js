@@ -207,3 +207,13 @@ describe('chore types', () => {
     expect(server.find('choreTypes', 'laundry').archived).toBe(false);
   });
 });
+
+test('a chore is not logged for a partner who left while the form was open', async () => {
+  const { server, family } = await renderChores();
+  await openRoute('ChoreLog', { choreTypeId: server.list('choreTypes')[0].id });
+  await press('Ken', 'radio');
+  await applyChange(() => server.update('families', family.id, { memberIds: [family.mioId] }));
+  await press('Log chore');
+  expect(screen.getByText(/^Your partner has left the family/)).toBeOnTheScreen();
+  expect(server.list('choreLogs')).toEqual([]);
+});
