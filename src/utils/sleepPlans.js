@@ -57,10 +57,10 @@ export function findBedtimeError(plan, bedtime) {
   return date < plan.startDate || date > getLastPlanDate(plan) ? 'bedtimeOutsidePlan' : null;
 }
 
-/** Returns the first sleep of `nights`, other than the one with `id`, that overlaps the interval. */
-export function findOverlappingSleep(nights, { id, startAt, endAt }, now) {
-  return nights
-    .flatMap(({ sleeps }) => sleeps)
+/** Returns the first sleep among `events`, other than the one with `id`, that overlaps the interval. */
+export function findOverlappingSleep(events, { id, startAt, endAt }, now) {
+  return events
+    .filter(({ type }) => type === 'sleep')
     .find((sleep) => sleep.id !== id && sleep.startAt < endAt && startAt < getSleepEnd(sleep, now));
 }
 

@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../../functions/src/domain/limits';
-import { getLastPlanDate } from '../../../../functions/src/domain/trainingNights';
+import {
+  getLastPlanDate,
+  getPlanQueryRange,
+} from '../../../../functions/src/domain/trainingNights';
 import SettlingFields from '../../../components/care/SettlingFields';
 import MissingRecordSheet from '../../../components/common/MissingRecordSheet';
 import DateTimeField from '../../../components/forms/DateTimeField';
@@ -10,6 +13,7 @@ import FormSheet from '../../../components/forms/FormSheet';
 import NumberField from '../../../components/forms/NumberField';
 import WakeTimeField from '../../../components/care/WakeTimeField';
 import { CARE_TYPES } from '../../../constants/careTypes';
+import { useCareEventsInRange } from '../../../hooks/useCareEvents';
 import { useCurrentMinute } from '../../../hooks/useClock';
 import { useRecord } from '../../../hooks/useRecords';
 import { useTrainingNights } from '../../../hooks/useSleepPlans';
@@ -35,6 +39,7 @@ function NightForm({ plan, sleep }) {
   const { t } = useTranslation();
   const now = useCurrentMinute();
   const { nights } = useTrainingNights(plan);
+  const { records: events } = useCareEventsInRange(plan.childId, getPlanQueryRange(plan));
   const [defaultValues] = useState(() =>
     toFormValues(sleep ?? suggestNightTimes(plan, nights, now)),
   );
@@ -53,7 +58,7 @@ function NightForm({ plan, sleep }) {
   }
 
   function validateOverlap(endAt, { startAt }) {
-    const other = findOverlappingSleep(nights, { id: sleep?.id, startAt, endAt }, now);
+    const other = findOverlappingSleep(events, { id: sleep?.id, startAt, endAt }, now);
     return !other || t('sleepTraining.nightForm.overlap', { times: formatSleepTimes(other) });
   }
 

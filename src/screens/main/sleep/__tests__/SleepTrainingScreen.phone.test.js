@@ -140,6 +140,16 @@ describe('nights', () => {
     expect(getNightRows()[0]).toHaveTextContent('9 Jun · 10 h2 wakings · Settled in 15 min');
   });
 
+  test('a night that overlaps a sleep from before 18:00 is refused', async () => {
+    await renderTraining(({ mioId }) => ({
+      sleepPlans: [buildSleepPlan({ startDate: '2025-06-09' })],
+      careEvents: [buildSleep('2025-06-09T17:50', '2025-06-10T05:30', { loggerId: mioId })],
+    }));
+    await press('Add a night');
+    await press('Save');
+    expect(screen.getByText(/already logged for 17:50 – 5:30/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['2025-06-09T17:00', '2025-06-10T06:00', /between 18:00 and 6:00/],
     ['2025-06-03T20:00', '2025-06-04T06:00', /covers the nights of 4 Jun/],
