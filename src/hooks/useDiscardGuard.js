@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../services/dialogService';
+import { cancelDialog, requestConfirmation } from '../services/dialogService';
 
 /** Asks before a screen with unsaved input closes. Returns a function that closes it unasked. */
 export function useDiscardGuard(isDirty) {
@@ -32,6 +32,8 @@ export function useDiscardGuard(isDirty) {
   return function closeScreen() {
     // The user may have closed this screen during a slow submit, and goBack would close another.
     if (!isClosingRef.current && navigation.isFocused()) {
+      // An attempt to close it during the submit may have opened the discard dialog.
+      cancelDialog();
       isClosingRef.current = true;
       navigation.goBack();
     }

@@ -83,3 +83,15 @@ test('sharing that ends after the sheet was closed closes no other screen', asyn
   await applyChange(finishSharing);
   expect(screen.getByRole('heading', { name: 'Illness entry' })).toBeOnTheScreen();
 });
+
+test('sharing that ends while the discard dialog is open closes the dialog too', async () => {
+  const { sharePdf } = await openSheet();
+  let finishSharing;
+  sharePdf.mockReturnValue(new Promise((resolve) => (finishSharing = resolve)));
+  await pickDate('To', '2025-06-05T12:00');
+  await press('Share PDF');
+  await press('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  await applyChange(finishSharing);
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
