@@ -1,26 +1,41 @@
-import { createContext, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
 /** Provides the state setter with which an Input registers its frame while it has the focus. */
 export const InputFocusContext = createContext(() => {});
 
 /**
- * A ScrollView that keeps the focused Input visible when the keyboard makes it shorter, which iOS
- * does not do.
+ * A ScrollView that keeps the focused Input visible when the keyboard opens or the Input grows,
+ * which iOS does not do.
  */
 export default function FormScrollView(scrollProps) {
   const scrollRef = useRef(null);
-  const offsetRef = useRef(0);
+  const viewportRef = useRef({ offset: 0, height: 0 });
   const [focusedFrame, setFocusedFrame] = useState(null);
 
-  function revealFocusedInput({ nativeEvent: { layout } }) {
+  const revealFocusedInput = useCallback(() => {
     focusedFrame?.measureLayout(scrollRef.current.getInnerViewRef(), (_x, top, _width, height) => {
-      const offset = top + height + SPACING.md - layout.height;
-      if (offset > offsetRef.current) {
+      const offset = top + height + SPACING.md - viewportRef.current.height;
+      if (offset > viewportRef.current.offset) {
         scrollRef.current?.scrollTo({ y: offset });
       }
     });
+  }, [focusedFrame]);
+
+  // iOS animates the new height, and until that ends it limits the offset by the previous height.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
+
+  function handleLayout({ nativeEvent }) {
+    viewportRef.current.height = nativeEvent.layout.height;
+    revealFocusedInput();
+  }
+
+  function handleScroll({ nativeEvent }) {
+    viewportRef.current.offset = nativeEvent.contentOffset.y;
   }
 
   return (
@@ -29,10 +44,9 @@ export default function FormScrollView(scrollProps) {
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => {
-          offsetRef.current = nativeEvent.contentOffset.y;
-        }}
-        onLayout={revealFocusedInput}
+        onScroll={handleScroll}
+        onLayout={handleLayout}
+        onContentSizeChange={revealFocusedInput}
         {...scrollProps}
       />
     </InputFocusContext>

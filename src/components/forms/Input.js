@@ -52,5 +52,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 68, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 68,
+    maxHeight: 140,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
 });
