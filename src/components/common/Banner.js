@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTextLayout } from '../../hooks/useTextLayout';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from './AppText';
@@ -10,6 +11,8 @@ import Icon from './Icon';
 export default function Banner({ tone = 'primary', icon, title, message, action, children }) {
   const { colors } = useTheme();
   const { isLargeText } = useTextLayout();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && (title ?? message));
   const colorStyle = { backgroundColor: colors[`${tone}Tint`], borderLeftColor: colors[tone] };
   const actionButton = action && (
     <Button
@@ -21,7 +24,7 @@ export default function Banner({ tone = 'primary', icon, title, message, action,
   );
 
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, colorStyle]}>
+    <View role={isAlert ? 'alert' : undefined} style={[styles.banner, colorStyle]}>
       <View style={styles.row}>
         <Icon name={icon} size={22} color={tone} />
         <View style={styles.texts}>

@@ -14,7 +14,8 @@ export default function SwitchRow({ label, detail, value, onChange, style }) {
           </AppText>
         )}
       </View>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      {/* The native Switch ignores aria-label. */}
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
+import ErrorText from './ErrorText';
 
 /** A form control with its label above. Below it come its error, `shortcuts` such as chips, and its hint. */
 export default function Field({ label, hint, error, shortcuts, style, children }) {
@@ -10,11 +11,7 @@ export default function Field({ label, hint, error, shortcuts, style, children }
         {label}
       </AppText>
       {children}
-      {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" size="small" weight="medium" color="danger">
-          {error}
-        </AppText>
-      )}
+      {Boolean(error) && <ErrorText message={error} />}
       {shortcuts}
       {!error && Boolean(hint) && (
         <AppText size="small" color="textMuted">

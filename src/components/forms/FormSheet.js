@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { requestConfirmation } from '../../services/dialogService';
 import { getErrorMessage, logError } from '../../services/errorService';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
+import ErrorText from './ErrorText';
 
 function trimTextValues(values) {
   return Object.fromEntries(
@@ -39,8 +39,8 @@ export default function FormSheet({
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const closeScreen = useDiscardGuard(isDirty);
   const { root: submitError, ...fieldErrors } = errors;
-  const errorMessage =
-    Object.keys(fieldErrors).length > 0 ? t('form.checkFields') : submitError?.message;
+  const hasFieldErrors = Object.keys(fieldErrors).length > 0;
+  const errorMessage = hasFieldErrors ? t('form.checkFields') : submitError?.message;
   const footerMessage = (isSubmitDisabled && disabledReason) || errorMessage;
   const deleteLabel = deletion?.confirmLabel ?? t('common.delete');
 
@@ -70,9 +70,7 @@ export default function FormSheet({
   const footer = (
     <>
       {Boolean(footerMessage) && (
-        <AppText aria-live="polite" size="small" weight="medium" color="danger" isCentered>
-          {footerMessage}
-        </AppText>
+        <ErrorText message={footerMessage} isSilent={hasFieldErrors} isCentered />
       )}
       <View style={styles.actions}>
         {onDelete && (

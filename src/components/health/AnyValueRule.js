@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import AppText from '../common/AppText';
+import ErrorText from '../forms/ErrorText';
 
 const RULE_NAME = 'anyValue';
 
@@ -20,11 +20,5 @@ export default function AnyValueRule({ form, hasValue, message }) {
     }
   }, [isSatisfied, clearErrors]);
 
-  return (
-    fieldState.invalid && (
-      <AppText role="alert" aria-live="polite" size="small" weight="medium" color="danger">
-        {message}
-      </AppText>
-    )
-  );
+  return fieldState.invalid && <ErrorText message={message} />;
 }

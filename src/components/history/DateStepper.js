@@ -11,6 +11,7 @@ import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
 import ThemedDatePicker from '../forms/ThemedDatePicker';
+import ErrorText from '../forms/ErrorText';
 
 /** Shows `text`, and changes `date` by `stepDays` or with the platform's picker, up to today. */
 export default function DateStepper({
@@ -83,11 +84,7 @@ export default function DateStepper({
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      {errorKey && (
-        <AppText role="alert" size="small" weight="medium" color="danger" isCentered>
-          {t(`form.${errorKey}`, { label })}
-        </AppText>
-      )}
+      {errorKey && <ErrorText message={t(`form.${errorKey}`, { label })} isCentered />}
     </View>
   );
 }

@@ -214,3 +214,13 @@ describe('preferences', () => {
     });
   });
 });
+
+test('each switch has a native accessibility label', async () => {
+  await renderApp();
+  await openRoute('Settings');
+  expect(screen.getAllByRole('switch').map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Vaccines, a week ahead',
+    'Vaccines, on the day',
+    'Thank-yous',
+  ]);
+});
