@@ -8,11 +8,17 @@ const WORD_SEPARATOR = /\s|(?<=[^ぁ-ん]|..)[とや](?=[^ぁ-ん]|..)/;
 const QUALIFIERS = new Set(
   [
     'raw cooked uncooked baked boiled fried dried fresh whole sweet',
-    'white brown black red green yellow',
+    'white brown black red green yellow mixed other',
     "cow cows cow's goat's fruit meat juice oil powder sauce seed seeds protein product products",
     'mild severe maybe possible all any only no not a the of to in with',
   ].flatMap((line) => line.split(' ')),
 );
+
+/** "Raw" before a Japanese word, and "kinds of", "in general" or "and so on" after it. */
+const JAPANESE_AFFIXES = /^生の?|[類系]?(全般|など|等)?$/g;
+
+/** Beside another food these say only what kind it is: "pine nuts" are not all nuts. */
+const CATEGORY_WORD = /^(nut|bean)s?$/;
 
 /** Splits an allergen that a parent typed at its punctuation: "Egg and kiwi" has two names. */
 export function splitAllergenNames(text) {
@@ -26,7 +32,10 @@ export function splitAllergenNames(text) {
 
 /** Returns the words of a name that can each be a food, because a name may be a list: "kiwi mango". */
 export function listFoodWords(name) {
-  return name
+  const words = name
     .split(WORD_SEPARATOR)
+    .map((word) => word.replace(JAPANESE_AFFIXES, ''))
     .filter((word) => !/^[ぁ-んa-z]?$/.test(word) && !QUALIFIERS.has(word));
+  const specificWords = words.filter((word) => !CATEGORY_WORD.test(word));
+  return specificWords.length > 0 ? specificWords : words;
 }

@@ -51,6 +51,7 @@ function findSpans(text, term) {
 const normalizeTerms = ({ en, ja }) => [...en, ...ja].map(normalizeFoodText);
 
 let matchers = null;
+let families = null;
 
 /** Builds the normalized terms on first use, which keeps the work out of start-up. */
 function getMatchers() {
@@ -61,6 +62,15 @@ function getMatchers() {
     exclusions: normalizeTerms(group.exclusions),
   }));
   return matchers;
+}
+
+function getFamilies() {
+  families ??= allergenFamilies.map(({ names, groups, otherFoods }) => ({
+    groups,
+    names: normalizeTerms(names),
+    terms: [names, otherFoods].flatMap(normalizeTerms),
+  }));
+  return families;
 }
 
 function hasMatch(text, terms, exclusions) {
@@ -77,9 +87,7 @@ function listSingularForms(term) {
 
 function findFamilies(name) {
   const forms = listSingularForms(name);
-  return allergenFamilies.filter(({ names }) =>
-    normalizeTerms(names).some((familyName) => forms.includes(familyName)),
-  );
+  return getFamilies().filter(({ names }) => forms.some((form) => names.includes(form)));
 }
 
 function findAllergenGroups(name) {
@@ -89,24 +97,21 @@ function findAllergenGroups(name) {
     .map((matcher) => matcher.allergenGroup);
 }
 
-/** Returns the `groups` and other `terms` that one normalized allergen name stands for. */
+/** Returns a list of `{ groups, terms }`: the groups and other foods that a normalized name covers. */
 function resolveAllergenName(name) {
-  const forms = listSingularForms(name).filter(Boolean);
-  const families = findFamilies(name);
-  if (families.length > 0) {
-    return {
-      groups: families.flatMap(({ groups }) => groups),
-      terms: [...forms, ...families.flatMap(({ otherFoods }) => normalizeTerms(otherFoods))],
-    };
+  const namedFamilies = findFamilies(name);
+  if (namedFamilies.length > 0) {
+    return namedFamilies;
   }
   const groups = findAllergenGroups(name);
-  return { groups, terms: groups.length > 0 ? [] : forms };
+  return [{ groups, terms: groups.length > 0 ? [] : listSingularForms(name).filter(Boolean) }];
 }
 
 /** Returns `text` normalized, and those of its words that may name further foods. */
 function listAllergenNames(text) {
   const name = normalizeFoodText(text);
-  if (findFamilies(name).length > 0) {
+  const isAlias = getMatchers().some(({ aliases }) => aliases.includes(name));
+  if (isAlias || findFamilies(name).length > 0) {
     return [name];
   }
   // Only the whole name decides the groups, because "soy milk" is not milk.
@@ -119,7 +124,9 @@ function resolveAllergen(allergen) {
   if (CAUTION_GROUPS.has(allergen)) {
     return { allergen, groups: [allergen], terms: [] };
   }
-  const resolved = splitAllergenNames(allergen).flatMap(listAllergenNames).map(resolveAllergenName);
+  const resolved = splitAllergenNames(allergen)
+    .flatMap(listAllergenNames)
+    .flatMap(resolveAllergenName);
   return {
     allergen,
     groups: resolved.flatMap(({ groups }) => groups),

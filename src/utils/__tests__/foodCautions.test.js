@@ -58,6 +58,9 @@ test.each([
   ['メロン・トマト', 'トマトスープ', 'メロン・トマト'],
   ['トマトアレルギー', 'トマト', 'トマトアレルギー'],
   ['魚介類', 'えび', 'shrimp'],
+  ['ナッツ類全般', 'くるみ', 'walnut'],
+  ['ナッツ系', 'アーモンド', 'almond'],
+  ['Mixed nuts', 'Walnut', 'walnut'],
   ['柑橘類', 'オレンジ', 'orange'],
 ])('the free-text allergen %s matches %s', (allergen, food, group) => {
   expect(findChildGroups(food, [allergen])).toContain(group);
@@ -76,7 +79,18 @@ test.each([
   ['メロン。', 'メロン'],
   ['魚介類', 'しらす'],
   ['Seafood', 'Octopus'],
-])('the typed list %s matches %s', (allergen, food) => {
+  ['魚介類全般', 'あじ'],
+  ['魚介類', 'カキフライ'],
+  ['fish', 'Trout'],
+  ['生のトマト', 'トマト'],
+  ['メロンなど', 'メロン'],
+  ['生姜', '生姜焼き'],
+  ['ミニトマト', 'トマトスープ'],
+  ['いちご', '苺'],
+  ['苺', 'Strawberries'],
+  ['パイナップル', 'パイン'],
+  ['Pine nuts', 'Pine nut pesto'],
+])('the typed allergen %s matches %s', (allergen, food) => {
   expect(findChildGroups(food, [allergen])).toEqual([allergen]);
 });
 
@@ -85,6 +99,9 @@ test.each([
   ['Soy milk', 'Milk'],
   ['Sweet potato', 'Sweet corn'],
   ['Fish eggs', 'Tuna'],
+  ['Cashew nuts', 'Peanut butter'],
+  ['Kidney beans', 'Green beans'],
+  ['やまといも', 'さつまいも'],
   ['さといも', 'じゃがいも'],
   ['卵 と メロン', 'とうふ'],
   ['Eggplant', 'Egg porridge'],
