@@ -42,8 +42,11 @@ export function useImportFlow() {
       setResults({ preview, childId });
       onProgress(0);
       const addedCount = await uploadImport(preview, { childId, signal, onProgress });
-      if (!signal.aborted) {
-        setResults({ preview, childId, addedCount });
+      // A pause during the last request comes too late, and the import has finished.
+      if (addedCount !== null) {
+        setResults((current) =>
+          current.preview === preview ? { ...current, addedCount } : current,
+        );
       }
     });
   }

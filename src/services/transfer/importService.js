@@ -21,7 +21,7 @@ const toRequestRecord = ({ collection, record }) => ({
 
 /**
  * Sends the result of `parseInputs` to the server, which skips the records that it already has.
- * Resolves to the number of records added, or to null once `signal` is aborted. A repeated call
+ * Resolves to the number of records added, or to null if `signal` stops it early. A repeated call
  * continues the same import. `onProgress` gets a fraction from 0 to 1.
  */
 export async function uploadImport(preview, { childId, signal, onProgress }) {

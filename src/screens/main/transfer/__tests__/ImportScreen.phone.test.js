@@ -196,6 +196,16 @@ describe('importing', () => {
     expect(screen.getByRole('button', { name: 'Continue importing' })).toBeEnabled();
   });
 
+  test('shows the summary when Pause comes during the last chunk', async () => {
+    const { answerChunk, handlers } = await startLongImport();
+    handlers.finishImport = () => ({ addedCount: 1000 });
+    await answerChunk();
+    await answerChunk();
+    await press('Pause');
+    await answerChunk();
+    expect(screen.getByText('1,000 records imported')).toBeOnTheScreen();
+  });
+
   test('asks before the screen closes, and then stops', async () => {
     const { answerChunk, listCalls } = await startLongImport();
     await press('Back');
