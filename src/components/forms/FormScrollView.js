@@ -2,8 +2,8 @@ import { createContext, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
-/** Provides the state setter with which an Input registers its frame while it has the focus. */
-export const InputFocusContext = createContext(() => {});
+/** An Input registers its frame while it has the focus, and asks to be revealed as it grows. */
+export const InputFocusContext = createContext({ setFocusedFrame() {}, revealFocusedInput() {} });
 
 /**
  * A ScrollView that keeps the focused Input visible when the keyboard opens or the Input grows,
@@ -39,14 +39,13 @@ export default function FormScrollView(scrollProps) {
   }
 
   return (
-    <InputFocusContext value={setFocusedFrame}>
+    <InputFocusContext value={{ setFocusedFrame, revealFocusedInput }}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={handleScroll}
         onLayout={handleLayout}
-        onContentSizeChange={revealFocusedInput}
         {...scrollProps}
       />
     </InputFocusContext>

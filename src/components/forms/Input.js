@@ -10,10 +10,14 @@ export default function Input({ label, hasError, trailing, onBlur, style, ...inp
   const { colors, scheme } = useTheme();
   const [isActive, setIsActive] = useState(false);
   const frameRef = useRef(null);
-  const setFocusedFrame = useContext(InputFocusContext);
+  const { setFocusedFrame, revealFocusedInput } = useContext(InputFocusContext);
 
   return (
-    <View ref={frameRef} style={getInputFrameStyle(colors, { isActive, hasError })}>
+    <View
+      ref={frameRef}
+      onLayout={() => isActive && revealFocusedInput()}
+      style={getInputFrameStyle(colors, { isActive, hasError })}
+    >
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}

@@ -1,27 +1,28 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useContext, useEffect } from 'react';
-import { DeviceEventEmitter, ScrollView } from 'react-native';
+import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
-import FormScrollView, { InputFocusContext } from '../FormScrollView';
+import ThemeProvider from '../../app/ThemeProvider';
+import FormScrollView from '../FormScrollView';
+import Input from '../Input';
 
-const INPUT_BOTTOM = 500;
+const INPUT_TOP = 430;
+const INPUT_HEIGHT = 70;
 const VIEWPORT_HEIGHT = 250;
-const FRAME = { measureLayout: (_content, onSuccess) => onSuccess(0, INPUT_BOTTOM - 70, 300, 70) };
 
-function FocusedInput() {
-  const setFocusedFrame = useContext(InputFocusContext);
-  useEffect(() => setFocusedFrame(FRAME), [setFocusedFrame]);
-  return null;
-}
-
+/** Renders a form whose focused input is below the viewport. */
 function renderForm() {
+  View.prototype.measureLayout.mockImplementation((_content, onSuccess) =>
+    onSuccess(0, INPUT_TOP, 300, INPUT_HEIGHT),
+  );
   render(
     <FormScrollView>
-      <FocusedInput />
+      <Input label="Note" />
     </FormScrollView>,
+    { wrapper: ThemeProvider },
   );
   const scrollView = screen.UNSAFE_getByType(ScrollView);
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+  fireEvent(screen.getByLabelText('Note'), 'focus');
   return { scrollView, scrollTo: scrollView.instance.scrollTo.mockClear() };
 }
 
@@ -31,16 +32,25 @@ function showKeyboard() {
 
 test.each([
   ['the keyboard has finished opening', showKeyboard],
-  ['the content grows', (scrollView) => fireEvent(scrollView, 'contentSizeChange')],
+  ['it grows', () => fireEvent(screen.getByLabelText('Note'), 'layout')],
 ])('a hidden focused input is revealed when %s', (_title, emitEvent) => {
-  const { scrollView, scrollTo } = renderForm();
-  emitEvent(scrollView);
-  expect(scrollTo).toHaveBeenCalledWith({ y: INPUT_BOTTOM + SPACING.md - VIEWPORT_HEIGHT });
+  const { scrollTo } = renderForm();
+  emitEvent();
+  expect(scrollTo).toHaveBeenCalledWith({
+    y: INPUT_TOP + INPUT_HEIGHT + SPACING.md - VIEWPORT_HEIGHT,
+  });
 });
 
 test('a visible focused input causes no scrolling', () => {
   const { scrollView, scrollTo } = renderForm();
   fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 300 } } });
+  showKeyboard();
+  expect(scrollTo).not.toHaveBeenCalled();
+});
+
+test('an input that has lost the focus causes no scrolling', () => {
+  const { scrollTo } = renderForm();
+  fireEvent(screen.getByLabelText('Note'), 'blur');
   showKeyboard();
   expect(scrollTo).not.toHaveBeenCalled();
 });
