@@ -1,4 +1,5 @@
 import { browserSessionPersistence } from 'firebase/auth';
+import { AccessibilityInfo } from 'react-native';
 import { networkMonitor } from '../../src/services/device/networkMonitor';
 import { createFakePushService } from '../fakePushService';
 import { LOOPBACK_HOST } from '../ports';
@@ -7,6 +8,9 @@ import BrowserDatePicker from './BrowserDatePicker';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserSharing } from './browserSharing';
 import { createBrowserStorage } from './browserStorage';
+
+// react-native-web lacks this method. A browser speaks the alerts from their role.
+AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 
 /** The stand-ins of the browser preview. `?notifications=denied` simulates a denied permission. */
 export function createServices() {

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak each new `message`. On a phone, `role="alert"` alone does not. */
+/** Queues each new `message` for the screen reader. On a phone, `role="alert"` speaks nothing. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);
 }

@@ -36,11 +36,11 @@ export default function FormSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, submitCount, errors } = useFormState({ control: form.control });
   const closeScreen = useDiscardGuard(isDirty);
   const { root: submitError, ...fieldErrors } = errors;
-  const hasFieldErrors = Object.keys(fieldErrors).length > 0;
-  const errorMessage = hasFieldErrors ? t('form.checkFields') : submitError?.message;
+  const errorMessage =
+    Object.keys(fieldErrors).length > 0 ? t('form.checkFields') : submitError?.message;
   const footerMessage = (isSubmitDisabled && disabledReason) || errorMessage;
   const deleteLabel = deletion?.confirmLabel ?? t('common.delete');
 
@@ -69,9 +69,8 @@ export default function FormSheet({
 
   const footer = (
     <>
-      {Boolean(footerMessage) && (
-        <ErrorText message={footerMessage} isSilent={hasFieldErrors} isCentered />
-      )}
+      {/* The key has a screen reader repeat the message after each attempt. */}
+      {Boolean(footerMessage) && <ErrorText key={submitCount} message={footerMessage} isCentered />}
       <View style={styles.actions}>
         {onDelete && (
           <Button variant="danger" label={deleteLabel} onPress={handleDelete} style={styles.side} />

@@ -60,6 +60,7 @@ export function createRecordCommands({ familyId, createId, getNow, findRecord, e
     },
 
     stopSleep(sleep, { endAt, settleMin = null, difficulty = null }) {
+      assertNotDeleted('careEvents', sleep.id);
       enqueueOperation('stopSleep', 'careEvents', sleep, {
         fields: { endAt, settleMin, difficulty },
       });
