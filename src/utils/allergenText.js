@@ -1,8 +1,8 @@
 const ALLERGY_WORDS = /\b(allergy|allergic to)\b|アレルギー|あれるぎー/g;
 const NAME_SEPARATOR = /\b(?:and|or)\b|[,、・/&+().。;:]/;
 
-/** A space, or と or や as "and". Beside a single hiragana they are part of a word: さといも. */
-const WORD_SEPARATOR = /\s|(?<=[^ぁ-ん]|..)[とや](?=[^ぁ-ん]|..)/;
+/** と or や as "and". Beside a single hiragana they are part of a word: さといも. */
+const JAPANESE_CONJUNCTION = /(?<=[^ぁ-ん]|..)[とや](?=[^ぁ-ん]|..|$)/;
 
 /** These describe a food and name none, so "egg white" must not match "white rice". */
 const QUALIFIERS = new Set(
@@ -33,7 +33,8 @@ export function splitAllergenNames(text) {
 /** Returns the words of a name that can each be a food, because a name may be a list: "kiwi mango". */
 export function listFoodWords(name) {
   const words = name
-    .split(WORD_SEPARATOR)
+    .split(/\s/)
+    .flatMap((word) => [word, ...word.split(JAPANESE_CONJUNCTION)])
     .map((word) => word.replace(JAPANESE_AFFIXES, ''))
     .filter((word) => !/^[ぁ-んa-z]?$/.test(word) && !QUALIFIERS.has(word));
   const specificWords = words.filter((word) => !CATEGORY_WORD.test(word));

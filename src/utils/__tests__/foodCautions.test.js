@@ -1,3 +1,4 @@
+import allergenFamilies from '../../data/allergenFamilies.json';
 import { CAUTION_GROUPS, findFoodCautions } from '../foodCautions';
 import cases from './fixtures/cautionFoodCases.json';
 
@@ -72,6 +73,7 @@ test.each([
   ['いちごやトマト', 'いちごジャム'],
   ['とまととめろん', 'トマト'],
   ['卵 と メロン', 'メロン'],
+  ['いちごと メロン', '苺'],
   ['キウイ　マンゴー', 'マンゴー'],
   ['kiwi mango', 'Mango purée'],
   ['egg fish', 'Tuna'],
@@ -112,6 +114,14 @@ test.each([
   ['魚卵', 'さば'],
 ])('the free-text allergen %s does not match %s', (allergen, food) => {
   expect(findChildGroups(food, [allergen])).toEqual([]);
+});
+
+test('each Japanese family name covers its foods also inside a list', () => {
+  const unmatchedNames = allergenFamilies.flatMap(({ names, otherFoods }) => {
+    const food = otherFoods.en[0] ?? names.en[0];
+    return names.ja.filter((name) => findChildGroups(food, [`卵 ${name}など`]).length === 0);
+  });
+  expect(unmatchedNames).toEqual([]);
 });
 
 test('honey raises a caution only below 12 months', () => {
