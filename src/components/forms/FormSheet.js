@@ -70,7 +70,15 @@ export default function FormSheet({
   const footer = (
     <>
       {/* The key has a screen reader repeat the message after each attempt. */}
-      {Boolean(footerMessage) && <ErrorText key={submitCount} message={footerMessage} isCentered />}
+      {Boolean(footerMessage) && (
+        <ErrorText
+          key={submitCount}
+          role={undefined}
+          aria-live="polite"
+          message={footerMessage}
+          isCentered
+        />
+      )}
       <View style={styles.actions}>
         {onDelete && (
           <Button variant="danger" label={deleteLabel} onPress={handleDelete} style={styles.side} />
